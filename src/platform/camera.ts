@@ -1,0 +1,26 @@
+import type { ComponentType, Ref } from 'react';
+import type { Photo } from './photo';
+
+export type CameraPermission =
+  'undetermined' | 'granted' | 'denied' | 'unavailable';
+
+export interface CameraHandle {
+  takePhoto(): Promise<Photo>;
+}
+
+export interface CameraPreviewProps {
+  ref: Ref<CameraHandle>;
+  isActive: boolean;
+  isTorchOn: boolean;
+  /** Called for every frame in which a code is visible. */
+  onBarcodeDetected(value: string): void;
+  /** Called when no camera exists or the camera session fails. */
+  onUnavailable(): void;
+}
+
+export interface Camera {
+  getPermission(): Promise<CameraPermission>;
+  requestPermission(): Promise<CameraPermission>;
+  /** Fills its parent. */
+  Preview: ComponentType<CameraPreviewProps>;
+}
