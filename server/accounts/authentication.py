@@ -1,0 +1,26 @@
+from typing import cast
+
+from rest_framework.authentication import TokenAuthentication
+from rest_framework.exceptions import AuthenticationFailed
+from rest_framework.request import Request
+
+from accounts.models import User
+
+
+class BearerTokenAuthentication(TokenAuthentication):
+    keyword = "Bearer"
+
+
+def get_user(request: Request) -> User:
+    return cast(User, request.user)
+
+
+def lock_user(request: Request) -> User:
+    """Locks the user's row until the transaction ends, which orders writes and account deletion.
+
+    Raises AuthenticationFailed if the account was deleted after the request was authenticated.
+    """
+    user = User.objects.select_for_update().filter(id=get_user(request).id).first()
+    if user is None:
+        raise AuthenticationFailed("The account was deleted.")
+    return user

@@ -1,0 +1,43 @@
+"""Text normalization, shared by indexing and querying."""
+
+import re
+import unicodedata
+
+APOSTROPHES = "'’‘`´ʼ"
+MAX_WORD_LENGTH = 40
+MAX_NAME_KEY_LENGTH = 80
+
+# Letters that NFKD does not decompose, and symbols that it would turn into letters.
+CHARACTER_REPLACEMENTS = str.maketrans(
+    {"æ": "ae", "œ": "oe", "ø": "o", "ł": "l", "đ": "d", "ð": "d", "ı": "i", "™": " ", "℠": " "}
+    | dict.fromkeys(APOSTROPHES, "'")
+)
+WORD_PATTERN = re.compile(r"[^\W_]+")
+ELIDED_WORD_PATTERN = re.compile(r"\b[dlo]'([^\W_]+)")
+
+
+def fold_text(text: str) -> str:
+    """Lower-cases `text` and removes its accents."""
+    lower_text = text.casefold().translate(CHARACTER_REPLACEMENTS)
+    if lower_text.isascii():
+        return lower_text
+    decomposed_text = unicodedata.normalize("NFKD", lower_text).casefold()
+    return "".join(
+        character for character in decomposed_text if unicodedata.category(character)[0] != "M"
+    )
+
+
+def split_words(text: str) -> list[str]:
+    """Splits "L'Oréal Crème" into ["loreal", "creme"]."""
+    words = WORD_PATTERN.findall(fold_text(text).replace("'", ""))
+    return [word[:MAX_WORD_LENGTH] for word in words]
+
+
+def find_elided_words(text: str) -> list[str]:
+    """Returns the words after an elision: "olive" for "huile d'olive"."""
+    return [word[:MAX_WORD_LENGTH] for word in ELIDED_WORD_PATTERN.findall(fold_text(text))]
+
+
+def create_name_key(words: list[str]) -> str:
+    """Returns a key that "Kit Kat" and "KitKat" share, as do "Mac & Cheese" and "Mac and Cheese"."""
+    return "".join(word for word in words if word != "and")[:MAX_NAME_KEY_LENGTH]
