@@ -1,0 +1,105 @@
+const BRACKET = /[()[\]{}]/g;
+const OPENING_BRACKETS = '([{';
+const MAX_DEPTH = 6;
+/** An unclosed bracket followed by more items than this lost its end earlier. */
+const MAX_UNCLOSED_ITEM_COUNT = 6;
+
+export function hasBrackets(text: string): boolean {
+  return /[()[\]{}]/.test(text);
+}
+
+function findUnpairedIndexes(text: string): number[] {
+  const openIndexes: number[] = [];
+  const unpairedIndexes: number[] = [];
+  for (const { 0: bracket, index = 0 } of text.matchAll(BRACKET)) {
+    if (OPENING_BRACKETS.includes(bracket)) {
+      openIndexes.push(index);
+    } else if (openIndexes.pop() === undefined) {
+      unpairedIndexes.push(index);
+    }
+  }
+  return [...unpairedIndexes, ...openIndexes];
+}
+
+/** Returns the index after which at most itemCount comma-separated items lie. */
+function findTailIndex(text: string, itemCount: number): number {
+  let index = text.length;
+  for (let count = 0; count < itemCount && index > 0; count++) {
+    index = text.lastIndexOf(',', index - 1);
+  }
+  return index;
+}
+
+/**
+ * Returns text with round brackets only, all paired and nested at most
+ * MAX_DEPTH deep. An unclosed bracket near the end closes there; an earlier
+ * one becomes a comma, so that it does not enclose the rest of the list.
+ */
+export function balanceBrackets(text: string): string {
+  if (!hasBrackets(text)) {
+    return text;
+  }
+  const unpairedIndexes = new Set(findUnpairedIndexes(text));
+  const tailIndex = findTailIndex(text, MAX_UNCLOSED_ITEM_COUNT);
+  let depth = 0;
+  const balanced = text.replace(BRACKET, (bracket, index: number) => {
+    const isUnpaired = unpairedIndexes.has(index);
+    if (!OPENING_BRACKETS.includes(bracket)) {
+      if (isUnpaired) {
+        return ' ';
+      }
+      return depth-- > MAX_DEPTH ? ',' : ')';
+    }
+    if (isUnpaired && index < tailIndex) {
+      return ',';
+    }
+    return ++depth > MAX_DEPTH ? ',' : '(';
+  });
+  return balanced + ')'.repeat(Math.min(depth, MAX_DEPTH));
+}
+
+/**
+ * Splits balanced text at each separator outside brackets. `tokenPattern` is
+ * a global expression that matches "(", ")" and the separators.
+ */
+export function splitOutsideBrackets(
+  text: string,
+  tokenPattern: RegExp,
+): string[] {
+  const items: string[] = [];
+  let depth = 0;
+  let startIndex = 0;
+  for (const { 0: token, index = 0 } of text.matchAll(tokenPattern)) {
+    if (token === '(') {
+      depth++;
+    } else if (token === ')') {
+      depth--;
+    } else if (depth === 0) {
+      items.push(text.slice(startIndex, index));
+      startIndex = index + token.length;
+    }
+  }
+  items.push(text.slice(startIndex));
+  return items;
+}
+
+/**
+ * Separates balanced text into the contents of its outermost brackets and the
+ * texts around them: "a (b) c" gives outerTexts [a, c] and innerTexts [b].
+ */
+export function separateBrackets(text: string) {
+  const outerTexts: string[] = [];
+  const innerTexts: string[] = [];
+  let depth = 0;
+  let startIndex = 0;
+  for (const { 0: bracket, index = 0 } of text.matchAll(BRACKET)) {
+    const isOutermost = bracket === '(' ? depth++ === 0 : --depth === 0;
+    if (isOutermost) {
+      const texts = bracket === '(' ? outerTexts : innerTexts;
+      texts.push(text.slice(startIndex, index).trim());
+      startIndex = index + 1;
+    }
+  }
+  outerTexts.push(text.slice(startIndex).trim());
+  return { outerTexts, innerTexts };
+}

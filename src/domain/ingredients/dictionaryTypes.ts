@@ -1,0 +1,52 @@
+import type { EvidenceGrade, FlagCategory, FlagSource } from '../scoring/types';
+
+export type FlagRule =
+  { finding: string; weight: number } | { finding: string; rating: number };
+
+/** One item of a file in dictionary/food or dictionary/skincare. */
+export interface DictionaryEntry {
+  key: string;
+  name: string;
+  aliases?: string[];
+  description?: string;
+  flag?: FlagRule;
+  /** Replaces `flag` in a drink. */
+  drinkFlag?: FlagRule;
+  benefit?: string;
+  /** Keys of the entries assumed when the label lists no sub-ingredients. */
+  contains?: string[];
+  /** Keys of the sub-ingredients that this entry's own points account for. */
+  madeFrom?: string[];
+  /** True for a class name ("vegetable oil") that its brackets specify. */
+  isGeneric?: boolean;
+}
+
+/** What research shows about a group of entries. */
+export interface Finding {
+  category: FlagCategory;
+  reason: string;
+  explanation: string;
+  evidence: EvidenceGrade;
+  source: FlagSource;
+}
+
+/** One file of dictionary/rules. */
+export interface NameRules {
+  /** Phrases that never change what a name refers to ("organic"). */
+  qualifiers: string[];
+  /** Phrases that name a form of an ingredient ("powder"). */
+  forms: string[];
+  wordSets: Record<string, string[]>;
+  patterns: { key: string; names: string[] }[];
+}
+
+export interface IngredientMatch {
+  entry: DictionaryEntry;
+  /** The text on the label that matched `entry`. */
+  labelName: string;
+}
+
+export interface MatchResult {
+  matches: IngredientMatch[];
+  isRecognized: boolean;
+}

@@ -1,0 +1,88 @@
+import type { NameRules } from './dictionaryTypes';
+import { splitNameWords } from './nameWords';
+
+interface NamePattern {
+  key: string;
+  /** Index in the rules file; the lowest matching index wins. */
+  priority: number;
+  expression: RegExp;
+}
+
+/** Patterns indexed by a word that every name they match must contain. */
+export type PatternIndex = ReadonlyMap<string, readonly NamePattern[]>;
+
+const MAX_WILDCARD_WORD_COUNT = 6;
+// A wildcard never spans these, so a sentence or a denial is not a name.
+const FUNCTION_WORD =
+  'no|not|non|without|free|sans?|ohne|sin|instead|than|the|is|are|for|to|our|your?|use|after|like';
+const WILDCARD = `(?:(?!(?:${FUNCTION_WORD}) )[^ ]+ ){0,${MAX_WILDCARD_WORD_COUNT}}`;
+
+function isLiteral(token: string): boolean {
+  return !/^[*#?{]/.test(token);
+}
+
+function foldPhrases(phrases: readonly string[]): string[] {
+  return phrases.map(phrase => splitNameWords(phrase).join(' '));
+}
+
+function compileToken(token: string, wordSets: Map<string, string>): string {
+  switch (token[0]) {
+    case '*':
+      return WILDCARD;
+    case '?':
+      return '[^ ]+ ';
+    case '#':
+      return '\\d+[a-z]? ';
+    case '{':
+      return `(?:${wordSets.get(token.slice(1, -1))}) `;
+    default:
+      return `(?:${foldPhrases(token.split('|')).join('|')}) `;
+  }
+}
+
+/**
+ * Compiles whole-name patterns. Tokens: `*` is any words or none, `?` one
+ * word, `#` a number, `a|b` either word, and `{name}` a phrase of a word set.
+ */
+export function createPatternIndex(rules: NameRules): PatternIndex {
+  const wordSets = new Map(
+    Object.entries(rules.wordSets).map(([name, phrases]) => [
+      name,
+      foldPhrases(phrases).join('|'),
+    ]),
+  );
+  const patternIndex = new Map<string, NamePattern[]>();
+  rules.patterns.forEach(({ key, names }, priority) => {
+    for (const name of names) {
+      const tokens = name.split(' ');
+      const source = tokens.map(token => compileToken(token, wordSets));
+      const expression = new RegExp(`^${source.join('')}$`);
+      const lastLiteral = tokens.filter(isLiteral).pop() ?? '';
+      for (const word of foldPhrases(lastLiteral.split('|'))) {
+        const patterns = patternIndex.get(word) ?? [];
+        patternIndex.set(word, [...patterns, { key, priority, expression }]);
+      }
+    }
+  });
+  return patternIndex;
+}
+
+/** Returns the entry key of the first pattern that matches all the words. */
+export function findPatternKey(
+  patternIndex: PatternIndex,
+  words: readonly string[],
+): string | undefined {
+  const name = `${words.join(' ')} `;
+  let best: NamePattern | undefined;
+  for (const word of words) {
+    const maxPriority = best?.priority ?? Infinity;
+    best =
+      patternIndex
+        .get(word)
+        ?.find(
+          ({ priority, expression }) =>
+            priority < maxPriority && expression.test(name),
+        ) ?? best;
+  }
+  return best?.key;
+}

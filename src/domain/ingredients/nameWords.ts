@@ -1,0 +1,69 @@
+import { normalizeName } from './normalizeName';
+
+const SPELLING_VARIANTS: Record<string, string> = {
+  aluminium: 'aluminum',
+  chilli: 'chili',
+  colour: 'color',
+  fibre: 'fiber',
+  flavour: 'flavor',
+  ised: 'ized',
+  iser: 'izer',
+  leaves: 'leaf',
+  soya: 'soy',
+  sulph: 'sulf',
+  yoghourt: 'yogurt',
+  yoghurt: 'yogurt',
+  yogourt: 'yogurt',
+};
+const SPELLING_VARIANT = new RegExp(
+  Object.keys(SPELLING_VARIANTS).join('|'),
+  'g',
+);
+const MIN_PLURAL_LENGTH = 4;
+const MAX_CACHED_WORD_COUNT = 20_000;
+
+const stemsByWord = new Map<string, string>();
+
+/** The result need not be a word: "cookie" and "cookies" give "cooky". */
+function removePlural(word: string): string {
+  if (word.length < MIN_PLURAL_LENGTH) {
+    return word;
+  }
+  if (word.endsWith('ie')) {
+    return `${word.slice(0, -2)}y`;
+  }
+  if (!word.endsWith('s') || word.endsWith('ss')) {
+    return word;
+  }
+  if (word.endsWith('ies')) {
+    return `${word.slice(0, -3)}y`;
+  }
+  return word.slice(0, /(?:ch|sh|x|to|go)es$/.test(word) ? -2 : -1);
+}
+
+function getStem(word: string): string {
+  let stem = stemsByWord.get(word);
+  if (stem === undefined) {
+    stem = removePlural(
+      word.replace(
+        SPELLING_VARIANT,
+        variant => SPELLING_VARIANTS[variant] ?? variant,
+      ),
+    );
+    if (stemsByWord.size < MAX_CACHED_WORD_COUNT) {
+      stemsByWord.set(word, stem);
+    }
+  }
+  return stem;
+}
+
+/** Splits a name into words, with plurals and US/UK spellings folded. */
+export function splitNameWords(name: string): string[] {
+  const normalized = normalizeName(name);
+  return normalized === '' ? [] : normalized.split(' ').map(getStem);
+}
+
+/** Spaces are not significant: "grape seed" and "grapeseed" share a key. */
+export function createLookupKey(words: readonly string[]): string {
+  return words.join('');
+}

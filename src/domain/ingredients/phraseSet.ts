@@ -1,0 +1,46 @@
+import { splitNameWords } from './nameWords';
+
+/** Phrases indexed by their first word, longest first. */
+export type PhraseSet = ReadonlyMap<string, readonly string[][]>;
+
+export function createPhraseSet(phrases: readonly string[]): PhraseSet {
+  const phraseSet = new Map<string, string[][]>();
+  const longestFirst = phrases
+    .map(splitNameWords)
+    .sort((first, second) => second.length - first.length);
+  for (const words of longestFirst) {
+    const firstWord = words[0] ?? '';
+    phraseSet.set(firstWord, [...(phraseSet.get(firstWord) ?? []), words]);
+  }
+  return phraseSet;
+}
+
+/** Returns the word count of the longest phrase at startIndex, or 0. */
+export function measurePhrase(
+  phraseSet: PhraseSet,
+  words: readonly string[],
+  startIndex: number,
+): number {
+  const phrase = phraseSet
+    .get(words[startIndex] ?? '')
+    ?.find(candidate =>
+      candidate.every((word, offset) => word === words[startIndex + offset]),
+    );
+  return phrase?.length ?? 0;
+}
+
+export function removePhrases(
+  phraseSet: PhraseSet,
+  words: readonly string[],
+): string[] {
+  const remainingWords: string[] = [];
+  let index = 0;
+  while (index < words.length) {
+    const phraseLength = measurePhrase(phraseSet, words, index);
+    if (phraseLength === 0) {
+      remainingWords.push(words[index] ?? '');
+    }
+    index += Math.max(phraseLength, 1);
+  }
+  return remainingWords;
+}

@@ -1,0 +1,99 @@
+import { distance } from 'fastest-levenshtein';
+
+import type { ProductCategory } from '../scoring/types';
+import { getEntryNames, getVocabulary, type Vocabulary } from './dictionary';
+import { matchIngredient } from './matchIngredient';
+import { normalizeName } from './normalizeName';
+
+interface Candidate {
+  name: string;
+  normalizedName: string;
+  entryKey: string;
+}
+
+const MIN_NEAR_MATCH_LENGTH = 4;
+const CHARACTERS_PER_EDIT = 4;
+const MAX_EDIT_DISTANCE = 3;
+
+const candidatesByVocabulary = new Map<Vocabulary, Candidate[]>();
+
+/** Every listed name: display names before aliases, then shortest first. */
+function getCandidates(vocabulary: Vocabulary): Candidate[] {
+  let candidates = candidatesByVocabulary.get(vocabulary);
+  if (!candidates) {
+    candidates = [...vocabulary.entriesByKey.values()]
+      .flatMap(entry =>
+        getEntryNames(entry).map((name, index) => ({
+          name: name.charAt(0).toUpperCase() + name.slice(1),
+          normalizedName: normalizeName(name),
+          entryKey: entry.key,
+          aliasRank: Math.min(index, 1),
+        })),
+      )
+      .sort(
+        (first, second) =>
+          first.aliasRank - second.aliasRank ||
+          first.name.length - second.name.length,
+      );
+    candidatesByVocabulary.set(vocabulary, candidates);
+  }
+  return candidates;
+}
+
+/**
+ * Returns at most `limit` names, one per entry. Names that start with `prefix`
+ * precede names in which a later word does.
+ */
+export function suggestIngredientNames(
+  prefix: string,
+  category: ProductCategory,
+  limit: number,
+): string[] {
+  const query = normalizeName(prefix);
+  if (query === '') {
+    return [];
+  }
+  const candidates = getCandidates(getVocabulary(category));
+  const laterWord = ` ${query}`;
+  const namesByKey = new Map<string, string>();
+  for (const { entryKey, name } of [
+    ...candidates.filter(item => item.normalizedName.startsWith(query)),
+    ...candidates.filter(item => item.normalizedName.includes(laterWord)),
+  ]) {
+    if (!namesByKey.has(entryKey)) {
+      namesByKey.set(entryKey, name);
+    }
+  }
+  return [...namesByKey.values()].slice(0, limit);
+}
+
+/** Returns the listed name nearest to an unrecognized text, or null. */
+export function findNearMatch(
+  text: string,
+  category: ProductCategory,
+): string | null {
+  const vocabulary = getVocabulary(category);
+  const query = normalizeName(text);
+  if (
+    query.length < MIN_NEAR_MATCH_LENGTH ||
+    matchIngredient(text, vocabulary).isRecognized
+  ) {
+    return null;
+  }
+  let maxDistance = Math.min(
+    MAX_EDIT_DISTANCE,
+    Math.round(query.length / CHARACTERS_PER_EDIT),
+  );
+  let nearestName: string | null = null;
+  for (const { name, normalizedName } of getCandidates(vocabulary)) {
+    if (Math.abs(normalizedName.length - query.length) > maxDistance) {
+      continue;
+    }
+    const editDistance = distance(query, normalizedName);
+    if (editDistance <= maxDistance) {
+      nearestName = name;
+      maxDistance = editDistance - 1;
+    }
+  }
+  return nearestName;
+}

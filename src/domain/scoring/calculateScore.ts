@@ -1,0 +1,98 @@
+import { getVocabulary } from '../ingredients/dictionary';
+import { matchIngredient } from '../ingredients/matchIngredient';
+import { createIngredientFlag } from './createIngredientFlag';
+import { createNutritionFlag } from './createNutritionFlag';
+import { getScoreBand } from './scoreBands';
+import type {
+  AnalyzedIngredient,
+  Flag,
+  HelpfulIngredient,
+  ScoreBand,
+  ScoreInput,
+  ScoreResult,
+} from './types';
+
+const MAX_SCORE = 100;
+const MIN_STRONG_CLOGGER_RATING = 4;
+
+/** Each dictionary key is reported once, at its earliest position. */
+function analyzeIngredients({ category, ingredients }: ScoreInput) {
+  const vocabulary = getVocabulary(category);
+  const reportedKeys = new Set<string>();
+  const helpful: HelpfulIngredient[] = [];
+
+  const rows = ingredients.map((text, index): AnalyzedIngredient => {
+    const position = index + 1;
+    const { matches, isRecognized } = matchIngredient(text, vocabulary);
+    const flags: Flag[] = [];
+    for (const match of matches) {
+      const { key, name, benefit } = match.entry;
+      if (reportedKeys.has(key)) {
+        continue;
+      }
+      reportedKeys.add(key);
+      const flag = createIngredientFlag(match, position, category);
+      if (flag) {
+        flags.push(flag);
+      }
+      if (benefit) {
+        helpful.push({ key, name, labelName: match.labelName, benefit });
+      }
+    }
+    return {
+      text,
+      position,
+      isRecognized,
+      matches: matches.map(({ entry }) => ({
+        key: entry.key,
+        name: entry.name,
+      })),
+      flags,
+    };
+  });
+  return { rows, helpful };
+}
+
+function compareFlags(first: Flag, second: Flag): number {
+  const lastPosition = Number.MAX_SAFE_INTEGER;
+  return (
+    second.points - first.points ||
+    (first.position ?? lastPosition) - (second.position ?? lastPosition)
+  );
+}
+
+/** A high score of a mostly unrecognized list is no evidence of safety. */
+function getResultBand(
+  score: number,
+  recognizedCount: number,
+  rowCount: number,
+): ScoreBand {
+  const band = getScoreBand(score);
+  const isMostlyUnknown = rowCount === 0 || recognizedCount * 2 < rowCount;
+  return band === 'friendly' && isMostlyUnknown ? 'unrated' : band;
+}
+
+export function calculateScore(input: ScoreInput): ScoreResult {
+  const { rows, helpful } = analyzeIngredients(input);
+  const flags = rows.flatMap(row => row.flags);
+  const nutritionFlag = createNutritionFlag(input);
+  if (nutritionFlag) {
+    flags.push(nutritionFlag);
+  }
+  flags.sort(compareFlags);
+
+  const deduction = flags.reduce((total, flag) => total + flag.points, 0);
+  const score = Math.max(0, MAX_SCORE - deduction);
+  const recognizedCount = rows.filter(row => row.isRecognized).length;
+  return {
+    score,
+    band: getResultBand(score, recognizedCount, rows.length),
+    flags,
+    helpful,
+    ingredients: rows,
+    recognizedCount,
+    strongCloggerCount: flags.filter(
+      flag => (flag.comedogenicRating ?? 0) >= MIN_STRONG_CLOGGER_RATING,
+    ).length,
+  };
+}

@@ -1,0 +1,43 @@
+import { getFinding } from '../ingredients/dictionary';
+import type { IngredientMatch } from '../ingredients/dictionaryTypes';
+import type { Flag, ProductCategory } from './types';
+
+const POINTS_PER_RATING = 3;
+const LAST_FULL_WEIGHT_POSITION = 5;
+const MIN_CLOGGING_RATING = 3;
+
+function formatRatingReason(rating: number): string {
+  return rating >= MIN_CLOGGING_RATING
+    ? `May clog pores; rated ${rating} of 5`
+    : `Low clogging risk; rated ${rating} of 5`;
+}
+
+/** Returns null when the entry costs no points in this product category. */
+export function createIngredientFlag(
+  { entry, labelName }: IngredientMatch,
+  position: number,
+  productCategory: ProductCategory,
+): Flag | null {
+  const rule = (productCategory === 'drink' && entry.drinkFlag) || entry.flag;
+  if (!rule) {
+    return null;
+  }
+  const rating = 'rating' in rule ? rule.rating : null;
+  const fullPoints =
+    'rating' in rule ? rule.rating * POINTS_PER_RATING : rule.weight;
+  const isHalved = position > LAST_FULL_WEIGHT_POSITION;
+  const finding = getFinding(rule.finding);
+  return {
+    ...finding,
+    key: entry.key,
+    ingredient: entry.name,
+    labelName,
+    points: isHalved ? Math.ceil(fullPoints / 2) : fullPoints,
+    fullPoints,
+    position,
+    isHalved,
+    comedogenicRating: rating,
+    reason: rating === null ? finding.reason : formatRatingReason(rating),
+    description: entry.description ?? entry.name,
+  };
+}
