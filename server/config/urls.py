@@ -5,6 +5,7 @@ from config.health import HealthView
 urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
+    path("", include("catalogue.urls")),
 ]
 
 handler400 = "config.errors.handle_bad_request"

@@ -26,7 +26,7 @@ def create_search_columns(record: ProductRecord) -> SearchColumns:
         *find_elided_words(f"{record.brand or ''} {record.name}"),
         *split_words(record.product_type or ""),
     }
-    lexemes = [get_category_lexeme(record.category), *map(format_prefixes, indexed_words)]
+    lexemes = [get_category_lexeme(record.category), *map(format_lexemes, indexed_words - {""})]
     return SearchColumns(
         name_key=create_name_key(name_words),
         word_count=len({*name_words, *brand_words}),
@@ -52,6 +52,15 @@ def get_search_tier(record: ProductRecord) -> int:
     return sum(record.popularity < threshold for threshold in SEARCH_TIER_THRESHOLDS)
 
 
+def get_prefix_lexeme(prefix: str) -> str:
+    return prefix[:MAX_PREFIX_LENGTH]
+
+
+def get_whole_word_lexeme(word: str) -> str:
+    return f"{word}_"
+
+
 @lru_cache(maxsize=20_000)
-def format_prefixes(word: str) -> str:
-    return " ".join(word[:length] for length in range(1, min(len(word), MAX_PREFIX_LENGTH) + 1))
+def format_lexemes(word: str) -> str:
+    prefixes = {get_prefix_lexeme(word[:length]) for length in range(1, len(word) + 1)}
+    return " ".join([*prefixes, get_whole_word_lexeme(word)])

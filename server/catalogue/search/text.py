@@ -12,6 +12,10 @@ CHARACTER_REPLACEMENTS = str.maketrans(
     {"æ": "ae", "œ": "oe", "ø": "o", "ł": "l", "đ": "d", "ð": "d", "ı": "i", "™": " ", "℠": " "}
     | dict.fromkeys(APOSTROPHES, "'")
 )
+STOP_WORDS = frozenset({"and", "for", "n", "of", "the", "with"})
+UNITS = ("cl", "fl", "g", "gr", "kg", "l", "lb", "ml", "oz")
+
+QUANTITY_PATTERN = re.compile(rf"[0-9]+({'|'.join(UNITS)})")
 WORD_PATTERN = re.compile(r"[^\W_]+")
 ELIDED_WORD_PATTERN = re.compile(r"\b[dlo]'([^\W_]+)")
 
@@ -39,5 +43,16 @@ def find_elided_words(text: str) -> list[str]:
 
 
 def create_name_key(words: list[str]) -> str:
-    """Returns a key that "Kit Kat" and "KitKat" share, as do "Mac & Cheese" and "Mac and Cheese"."""
+    """Returns a key that ignores spacing ("Kit Kat", "KitKat") and "and" versus "&"."""
     return "".join(word for word in words if word != "and")[:MAX_NAME_KEY_LENGTH]
+
+
+def find_filler_indexes(words: list[str]) -> set[int]:
+    """Returns the indexes of stop words and pack sizes, which do not identify a product."""
+    indexes = set()
+    for index, word in enumerate(words):
+        if word in STOP_WORDS or QUANTITY_PATTERN.fullmatch(word):
+            indexes.add(index)
+        elif word in UNITS and index and (words[index - 1].isdigit() or index - 1 in indexes):
+            indexes.update((index - 1, index))
+    return indexes

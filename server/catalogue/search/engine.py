@@ -1,0 +1,86 @@
+"""The entry point of search by name. docs/search.md describes the design."""
+
+from dataclasses import dataclass
+
+from catalogue.barcodes import normalize_barcode
+from catalogue.models import Product
+from catalogue.search.candidates import find_candidates
+from catalogue.search.matching import EQUIVALENT_QUALITY, ProductMatch
+from catalogue.search.query import Term, add_corrections, create_terms
+from catalogue.search.ranking import diversify, rank_candidates
+from catalogue.search.text import split_words
+from catalogue.search.vocabulary import find_corrections
+
+PAGE_SIZE = 20
+MAX_TERM_COUNT = 16
+
+
+@dataclass(frozen=True)
+class SearchPage:
+    products: list[Product]
+    corrected_query: str | None = None
+    next_offset: int | None = None
+
+
+def search_products(query: str, category: str | None = None, offset: int = 0) -> SearchPage:
+    """Returns one page of results. `category` is "food" (with drinks), "skincare" or None."""
+    barcode = normalize_barcode(query)
+    if barcode and (products := list(Product.objects.filter(barcode=barcode))):
+        return SearchPage(products[offset:])
+
+    words = split_words(query)[:MAX_TERM_COUNT]
+    if not words:
+        return SearchPage([])
+    matches, corrected_query = find_matches_with_correction(words, category)
+    product_ids = [match.candidate.id for match in diversify(matches)]
+
+    page_end = offset + PAGE_SIZE
+    page_ids = product_ids[offset:page_end]
+    products_by_id = Product.objects.defer("search_vector").in_bulk(page_ids)
+    return SearchPage(
+        products=[products_by_id[key] for key in page_ids if key in products_by_id],
+        corrected_query=corrected_query,
+        next_offset=page_end if page_end < len(product_ids) else None,
+    )
+
+
+def find_matches_with_correction(
+    words: list[str], category: str | None
+) -> tuple[list[ProductMatch], str | None]:
+    terms = create_terms(words)
+    matches = find_matches(terms, category)
+    if len(matches) >= PAGE_SIZE:
+        return matches, None
+
+    corrected_words = correct_words(terms, category, has_matches=bool(matches))
+    if corrected_words == words:
+        return matches, None
+    corrected_matches = find_matches(create_terms(corrected_words), category)
+    if matches and is_whole_word_match(matches[0]):
+        # The rare spelling exists, so it may be what the user meant.
+        return matches + corrected_matches, None
+    return corrected_matches + matches, " ".join(corrected_words)
+
+
+def find_matches(terms: list[Term], category: str | None) -> list[ProductMatch]:
+    return rank_candidates(find_candidates(terms, category), terms)
+
+
+def correct_words(terms: list[Term], category: str | None, has_matches: bool) -> list[str]:
+    """Replaces typos with the words of the best product that matches through a correction."""
+    words = [term.word for term in terms]
+    corrections = find_corrections(words, has_matches)
+    if corrections:
+        corrected_terms = add_corrections(terms, corrections)
+        for match in find_matches(corrected_terms, category):
+            corrected_words = [
+                term_match.words[0] if term_match.is_correction else word
+                for word, term_match in zip(words, match.term_matches, strict=True)
+            ]
+            if corrected_words != words:
+                return corrected_words
+    return words
+
+
+def is_whole_word_match(match: ProductMatch) -> bool:
+    return all(term_match.quality >= EQUIVALENT_QUALITY for term_match in match.term_matches)

@@ -1,0 +1,81 @@
+"""Turns query words into terms, and terms into a tsquery."""
+
+from dataclasses import dataclass, replace
+
+from catalogue.search.indexing import MAX_PREFIX_LENGTH, get_prefix_lexeme, get_whole_word_lexeme
+from catalogue.search.spelling import get_inflections, get_regional_spellings, get_synonyms
+from catalogue.search.text import find_filler_indexes
+from catalogue.search.vocabulary import split_joined_words
+
+
+@dataclass(frozen=True)
+class Term:
+    """A query word with every form that satisfies it."""
+
+    word: str
+    is_required: bool
+    # Forms that match a whole word.
+    equivalents: frozenset[str]
+    synonyms: frozenset[str]
+    # Forms that match the start of a word.
+    prefixes: tuple[str, ...]
+    corrections: tuple[str, ...]
+    # The word joined with its neighbours: "kitkat" for both terms of "kit kat".
+    joined_forms: tuple[str, ...]
+    # The word split up: "kit" and "kat" for "kitkat".
+    parts: tuple[str, ...]
+
+
+def create_terms(words: list[str]) -> list[Term]:
+    filler_indexes = find_filler_indexes(words)
+    has_only_filler = len(filler_indexes) == len(words)
+    splits = split_joined_words(words)
+    terms = []
+    for index, word in enumerate(words):
+        spellings = get_regional_spellings(word)
+        # Before the last word, "c" in "vitamin c serum" and "2" in "2 milk" are complete.
+        is_complete = index < len(words) - 1 and (len(word) == 1 or word.isdigit())
+        terms.append(
+            Term(
+                word=word,
+                is_required=has_only_filler or index not in filler_indexes,
+                equivalents=frozenset(spellings.union(*map(get_inflections, spellings))),
+                synonyms=frozenset(get_synonyms(word)),
+                prefixes=() if is_complete else tuple(sorted(spellings)),
+                corrections=(),
+                joined_forms=create_joined_forms(words, index),
+                parts=tuple(splits.get(word, ())),
+            )
+        )
+    return terms
+
+
+def create_joined_forms(words: list[str], index: int) -> tuple[str, ...]:
+    """Joins the word at `index` with the previous word, with the next, and with all the others."""
+    word_runs = (words[max(index - 1, 0) : index + 1], words[index : index + 2], words)
+    return tuple(sorted({"".join(run) for run in word_runs if len(run) > 1}))
+
+
+def add_corrections(terms: list[Term], corrections: dict[str, list[str]]) -> list[Term]:
+    return [replace(term, corrections=tuple(corrections.get(term.word, ()))) for term in terms]
+
+
+def format_tsquery(terms: list[Term]) -> str:
+    """Terms hold only letters and digits, so no lexeme needs quoting."""
+    return " & ".join(f"({format_term(term)})" for term in terms if term.is_required)
+
+
+def format_term(term: Term) -> str:
+    whole_words = {
+        word for word in term.equivalents | term.synonyms if not word.startswith(term.prefixes)
+    }
+    lexemes = {*map(get_prefix_lexeme, term.prefixes + term.corrections)}
+    lexemes.update(map(get_whole_word_lexeme, whole_words))
+    # A truncated joined form could equal its first word, and so satisfy the second by itself.
+    lexemes.update(
+        form if len(form) <= MAX_PREFIX_LENGTH else get_whole_word_lexeme(form)
+        for form in term.joined_forms
+    )
+    if term.parts:
+        lexemes.add(" & ".join(map(get_whole_word_lexeme, term.parts)))
+    return " | ".join(sorted(lexemes))
