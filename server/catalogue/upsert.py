@@ -23,6 +23,11 @@ COPY_PRODUCTS_SQL = (
     f"COPY catalogue_product (id, {', '.join([*RECORD_COLUMNS, *SearchColumns._fields])}) "
     "FROM STDIN"
 )
+# Larger GIN pending lists are merged into the index less often, at a fraction of the cost per row.
+BEGIN_WRITE_SQL = """
+    SELECT pg_advisory_xact_lock(%s), set_config('work_mem', '64MB', true),
+        set_config('gin_pending_list_limit', '24MB', true)
+"""
 ADD_WORD_COUNTS_SQL = """
     INSERT INTO catalogue_searchword AS stored (word, product_count)
     SELECT * FROM unnest(%s::text[], %s::integer[])
@@ -56,7 +61,7 @@ def upsert_products(records: Iterable[ProductRecord]) -> UpsertCounts:
 
 @transaction.atomic
 def upsert_batch(batch: list[ProductRecord], counts: UpsertCounts) -> None:
-    lock_catalogue()
+    begin_write()
     product_ids = [create_product_id(record) for record in batch]
     stored_records = load_records(product_ids)
     changed_records: RecordsById = {}
@@ -77,16 +82,16 @@ def upsert_batch(batch: list[ProductRecord], counts: UpsertCounts) -> None:
 @transaction.atomic
 def delete_products(product_ids: Iterable[uuid.UUID]) -> int:
     """Deletes the products that exist among `product_ids` and returns their number."""
-    lock_catalogue()
+    begin_write()
     stored_records = load_records(list(product_ids))
     replace_rows(stored_records, {})
     return len(stored_records)
 
 
-def lock_catalogue() -> None:
+def begin_write() -> None:
     """Serializes writers until the transaction ends. Readers are not blocked."""
     with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_xact_lock(%s)", [WRITE_LOCK_ID])
+        cursor.execute(BEGIN_WRITE_SQL, [WRITE_LOCK_ID])
 
 
 def load_records(product_ids: list[uuid.UUID]) -> RecordsById:

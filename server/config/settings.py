@@ -1,5 +1,6 @@
 """Production settings, read from the environment. Development values are in dev/server.env."""
 
+import os
 from pathlib import Path
 
 import django_stubs_ext
@@ -24,6 +25,7 @@ INSTALLED_APPS = [
     "drf_spectacular",
     "accounts",
     "catalogue",
+    "labels",
 ]
 
 MIDDLEWARE = [
@@ -80,6 +82,16 @@ REST_FRAMEWORK = {
     "NUM_PROXIES": TRUSTED_PROXY_COUNT,
     "URL_FORMAT_OVERRIDE": None,
 }
+
+# Photos never reach the disk: Django's temporary-file handler is left out. The limit is 15 MB.
+FILE_UPLOAD_HANDLERS = ["django.core.files.uploadhandler.MemoryFileUploadHandler"]
+FILE_UPLOAD_MAX_MEMORY_SIZE = 15 * 1024 * 1024
+
+DICTIONARY_DIRECTORY = Path(env.str("DICTIONARY_DIRECTORY", default=BASE_DIR.parent / "dictionary"))
+# Per worker: the threads that read one photo, and the photos being read or waiting. The capacity
+# must stay below gunicorn's thread count, so that other requests always find a thread.
+LABEL_THREAD_COUNT = env.int("LABEL_THREAD_COUNT", default=min(os.cpu_count() or 1, 4))
+LABEL_QUEUE_CAPACITY = env.int("LABEL_QUEUE_CAPACITY", default=3)
 
 SPECTACULAR_SETTINGS = {
     "TITLE": "Porelight API",

@@ -6,6 +6,7 @@ urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
     path("", include("catalogue.urls")),
+    path("", include("labels.urls")),
 ]
 
 handler400 = "config.errors.handle_bad_request"
