@@ -10,6 +10,8 @@ from catalogue.starter.reading import STARTER_PATHS, ProductListError
 
 class Command(BaseCommand):
     help = "Loads the generic foods, drinks and skincare that ship with the server."
+    # The URL check imports the label reader, which is slow to load and is not used here.
+    requires_system_checks = []
 
     def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument(

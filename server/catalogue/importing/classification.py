@@ -1,0 +1,133 @@
+"""Assigns a category and a product type from a source's categories and the product's name."""
+
+import re
+import tomllib
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
+from functools import cache, lru_cache
+from pathlib import Path
+
+from catalogue.importing.rows import DumpRow, InvalidRowError, SkipReason
+from catalogue.models import Category, DataSource
+from catalogue.search.text import split_words
+
+DATA_DIRECTORY = Path(__file__).parent / "data"
+MAX_KEYWORD_LENGTH = 5
+
+# Contributors also add cosmetics, pet food and household products to Open Food Facts.
+COSMETIC_TAGS = {"en:open-beauty-facts", "en:cosmetics", "en:cosmetic-products"}
+OUT_OF_SCOPE_TAGS = {"en:open-pet-food-facts", "en:pet-food", "en:non-food-products"}
+
+# A phrase ends at punctuation or at a preposition: "tuna in olive oil" is tuna.
+PHRASE_SEPARATOR_PATTERN = re.compile(r"[,;:(|]|\s[-–]\s")
+PREPOSITIONS = {"with", "w", "in", "for", "from", "on", "made", "au", "aux", "avec", "de", "d", "a"}
+# Words that follow the head noun without changing it: "cola zero 330 ml".
+TRAILING_WORDS = {
+    *("original", "classic", "organic", "bio", "light", "lite", "zero", "unsweetened", "plain"),
+    *("mini", "minis", "pack", "g", "kg", "ml", "cl", "l", "oz", "fl", "lb", "ct", "x"),
+}
+
+Words = tuple[str, ...]
+
+
+@dataclass(frozen=True, order=True)
+class TypeRule:
+    # The rule's index in its file; the lowest one wins.
+    priority: int
+    category: str
+    product_type: str | None = None
+    glycemic_reference: str | None = None
+
+
+UNKNOWN_FOOD = TypeRule(priority=-1, category=Category.FOOD)
+UNKNOWN_SKINCARE = TypeRule(priority=-1, category=Category.SKINCARE)
+
+
+@dataclass(frozen=True)
+class RuleSet:
+    by_source_category: dict[str, TypeRule]
+    by_keyword: dict[Words, TypeRule]
+
+    def match_source_categories(self, source_categories: Iterable[str]) -> TypeRule | None:
+        rules = map(self.by_source_category.get, map(normalize_category, source_categories))
+        return min(filter(None, rules), default=None)
+
+    def match_suffix(self, words: Words) -> TypeRule | None:
+        """Returns the rule of the longest keyword that ends `words`."""
+        for length in range(min(len(words), MAX_KEYWORD_LENGTH), 0, -1):
+            if rule := self.by_keyword.get(words[-length:]):
+                return rule
+        return None
+
+
+def classify_row(row: DumpRow) -> TypeRule:
+    is_cosmetic = not COSMETIC_TAGS.isdisjoint(row.source_categories)
+    if is_cosmetic or row.data_source == DataSource.OPEN_BEAUTY_FACTS:
+        return classify_skincare(row.name, row.source_categories)
+    if not OUT_OF_SCOPE_TAGS.isdisjoint(row.source_categories):
+        raise InvalidRowError(SkipReason.OUT_OF_SCOPE)
+    return classify_food(row.name, row.source_categories)
+
+
+def classify_skincare(name: str, source_categories: list[str]) -> TypeRule:
+    """A keyword counts anywhere in the name, because cosmetic names have no fixed word order."""
+    rule_set = load_rule_set("skincare_types.toml")
+    words = split_name(name)
+    rules = [rule_set.match_suffix(words[: index + 1]) for index in range(len(words))]
+    rules.append(rule_set.match_source_categories(source_categories))
+    return min(filter(None, rules), default=UNKNOWN_SKINCARE)
+
+
+def classify_food(name: str, source_categories: list[str]) -> TypeRule:
+    """The source's category decides, and the name refines it: "brown rice" within rice."""
+    rule_set = load_rule_set("food_types.toml")
+    source_rule = rule_set.match_source_categories(source_categories)
+    name_rule = next(filter(None, map(rule_set.match_suffix, find_head_phrases(name))), None)
+    if source_rule is None or name_rule is None:
+        return source_rule or name_rule or UNKNOWN_FOOD
+    if source_rule.product_type is None:
+        return name_rule if name_rule.category == source_rule.category else source_rule
+    if source_rule.product_type == name_rule.product_type:
+        return min(source_rule, name_rule)
+    return source_rule
+
+
+def find_head_phrases(name: str) -> Iterator[Words]:
+    """Yields each part of `name` up to its head noun: "milk chocolate" is not milk."""
+    for phrase in PHRASE_SEPARATOR_PATTERN.split(name):
+        words = list(split_name(phrase))
+        preposition_indexes = (index for index, word in enumerate(words) if word in PREPOSITIONS)
+        del words[next(preposition_indexes, len(words)) :]
+        while words and (words[-1] in TRAILING_WORDS or words[-1][0].isdigit()):
+            words.pop()
+        yield tuple(words)
+
+
+def split_name(name: str) -> Words:
+    return tuple(split_words(name.replace("&", " and ")))
+
+
+def get_keyword_forms(keyword: str) -> list[Words]:
+    """Returns `keyword` and its plurals."""
+    return [split_name(form) for form in (keyword, f"{keyword}s", re.sub("y$", "ies", keyword))]
+
+
+@lru_cache(maxsize=10_000)
+def normalize_category(source_category: str) -> str:
+    """USDA spells one category with varying spaces and dashes."""
+    return " ".join(split_words(source_category))
+
+
+@cache
+def load_rule_set(file_name: str) -> RuleSet:
+    entries = tomllib.loads((DATA_DIRECTORY / file_name).read_text(encoding="utf-8"))["rules"]
+    rule_set = RuleSet(by_source_category={}, by_keyword={})
+    for priority, entry in enumerate(entries):
+        rule = TypeRule(
+            priority, entry["category"], entry.get("product_type"), entry.get("glycemic_reference")
+        )
+        for source_category in (*entry.get("tags", ()), *entry.get("usda_categories", ())):
+            rule_set.by_source_category[normalize_category(source_category)] = rule
+        for keyword in entry.get("keywords", ()):
+            rule_set.by_keyword.update(dict.fromkeys(get_keyword_forms(keyword), rule))
+    return rule_set

@@ -1,0 +1,48 @@
+"""Selects the reader for a dump."""
+
+import posixpath
+import re
+from collections.abc import Callable, Iterator
+from functools import partial
+from typing import NamedTuple
+
+from catalogue.importing import open_facts, usda, usda_csv
+from catalogue.importing.dump import Dump, DumpError
+from catalogue.importing.rows import DumpRow, JsonObject
+from catalogue.models import DataSource
+
+DETECTION_LENGTH = 200
+
+
+class DumpReader(NamedTuple):
+    # None stands for a malformed row.
+    documents: Iterator[JsonObject | None]
+    parse_document: Callable[[JsonObject], DumpRow]
+
+
+def create_reader(dump: Dump) -> DumpReader:
+    if dump.name.lower().endswith(".zip"):
+        raise DumpError(f"{dump.name} is a ZIP archive; extract it and import its content")
+    if usda_csv.find_file(dump.storage, dump.name, usda_csv.PRODUCT_FILE_NAME):
+        return DumpReader(usda_csv.read_csv_documents(dump.storage, dump.name), usda.parse_document)
+
+    with dump.open_text() as file:
+        prefix = file.read(DETECTION_LENGTH).lstrip()
+    if not prefix:
+        raise DumpError(f"{dump.name} is empty")
+    if re.match(r'\{\s*"BrandedFoods"', prefix):
+        return DumpReader(usda.read_json_documents(dump), usda.parse_document)
+    if re.match(r'"?fdc_id\b', prefix):
+        documents = usda_csv.read_csv_documents(dump.storage, posixpath.dirname(dump.name))
+        return DumpReader(documents, usda.parse_document)
+
+    parse_document = partial(open_facts.parse_document, default_source=get_default_source(dump))
+    if prefix.startswith("{"):
+        return DumpReader(open_facts.read_jsonl_documents(dump), parse_document)
+    return DumpReader(open_facts.read_csv_documents(dump), parse_document)
+
+
+def get_default_source(dump: Dump) -> DataSource:
+    """Returns the source of rows that have neither a `url` nor a `product_type`."""
+    is_beauty_dump = "beauty" in posixpath.basename(dump.name).lower()
+    return DataSource.OPEN_BEAUTY_FACTS if is_beauty_dump else DataSource.OPEN_FOOD_FACTS

@@ -1,0 +1,103 @@
+"""Joins the three files of USDA's CSV set into documents shaped like its JSON download."""
+
+import csv
+import posixpath
+import sqlite3
+from collections.abc import Iterator, Sequence
+
+from django.core.files.storage import Storage
+
+from catalogue.importing.dump import Dump, DumpError
+from catalogue.importing.rows import JsonObject
+from catalogue.importing.staging import open_temporary_database
+from catalogue.importing.text import is_valid_unicode
+from catalogue.importing.usda import NUTRIENT_IDS
+
+PRODUCT_FILE_NAME = "branded_food.csv"
+JSON_KEYS_BY_COLUMN = {
+    "fdc_id": "fdcId",
+    "gtin_upc": "gtinUpc",
+    "brand_name": "brandName",
+    "brand_owner": "brandOwner",
+    "ingredients": "ingredients",
+    "serving_size": "servingSize",
+    "serving_size_unit": "servingSizeUnit",
+    "branded_food_category": "brandedFoodCategory",
+    "discontinued_date": "discontinuedDate",
+}
+
+
+def find_file(storage: Storage, directory: str, file_name: str) -> Dump | None:
+    path = posixpath.join(directory, file_name)
+    names = (name for name in (path, f"{path}.gz") if storage.exists(name))
+    return next((Dump(storage, name) for name in names), None)
+
+
+def require_file(storage: Storage, directory: str, file_name: str) -> Dump:
+    if dump := find_file(storage, directory, file_name):
+        return dump
+    raise DumpError(
+        f"{file_name} is missing; a USDA CSV set needs branded_food.csv, food.csv and "
+        "food_nutrient.csv in one directory"
+    )
+
+
+def read_csv_documents(storage: Storage, directory: str) -> Iterator[JsonObject | None]:
+    products, foods, nutrients = (
+        require_file(storage, directory, file_name)
+        for file_name in (PRODUCT_FILE_NAME, "food.csv", "food_nutrient.csv")
+    )
+    # The files are not sorted by fdc_id and are too large to index in memory.
+    with open_temporary_database() as database:
+        index_foods(database, foods)
+        index_nutrients(database, nutrients)
+        for cells in read_columns(products, list(JSON_KEYS_BY_COLUMN)):
+            yield None if cells is None else create_document(database, cells)
+
+
+def index_foods(database: sqlite3.Connection, dump: Dump) -> None:
+    rows = filter(None, read_columns(dump, ("fdc_id", "description", "publication_date")))
+    database.execute("CREATE TABLE food (fdc_id, description, publication_date)")
+    database.executemany("INSERT INTO food VALUES (?, ?, ?)", rows)
+    database.execute("CREATE INDEX food_index ON food (fdc_id)")
+
+
+def index_nutrients(database: sqlite3.Connection, dump: Dump) -> None:
+    rows = filter(None, read_columns(dump, ("fdc_id", "nutrient_id", "amount")))
+    database.execute("CREATE TABLE nutrient (fdc_id, nutrient_id, amount)")
+    database.executemany(
+        "INSERT INTO nutrient VALUES (?, ?, ?)", (row for row in rows if row[1] in NUTRIENT_IDS)
+    )
+    database.execute("CREATE INDEX nutrient_index ON nutrient (fdc_id)")
+
+
+def create_document(database: sqlite3.Connection, cells: list[str]) -> JsonObject:
+    document = dict(zip(JSON_KEYS_BY_COLUMN.values(), cells, strict=True))
+    parameters = [document["fdcId"]]
+    description, publication_date = database.execute(
+        "SELECT description, publication_date FROM food WHERE fdc_id = ?", parameters
+    ).fetchone() or ("", "")
+    amounts = database.execute(
+        "SELECT nutrient_id, amount FROM nutrient WHERE fdc_id = ?", parameters
+    )
+    return {
+        **document,
+        "description": description,
+        "publicationDate": publication_date,
+        "foodNutrients": [{"nutrient": {"id": key}, "amount": amount} for key, amount in amounts],
+    }
+
+
+def read_columns(dump: Dump, columns: Sequence[str]) -> Iterator[list[str] | None]:
+    """Yields the cells of `columns` for each row, or None for a malformed row."""
+    with dump.open_text() as file:
+        reader = csv.reader(file, strict=True)
+        header = [cell.strip().lower() for cell in next(reader, [])]
+        dump.require_columns(header, columns, "a comma-separated UTF-8 USDA file")
+        indexes = [header.index(column) for column in columns]
+        cells = header
+        for cells in filter(any, reader):
+            selected = [cells[index].strip() for index in indexes if len(cells) == len(header)]
+            yield selected if selected and is_valid_unicode("".join(selected)) else None
+        if len(cells) < len(header):
+            raise dump.create_truncation_error()
