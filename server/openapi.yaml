@@ -60,6 +60,64 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /labels/read:
+    post:
+      operationId: readLabel
+      description: Returns the ingredient list in a photo. The photo is read in memory
+        and discarded.
+      tags:
+      - labels
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/LabelPhotoRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LabelReading'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: '`invalid` or `invalid_photo`'
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: '`photo_too_large`'
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: '`blurred` or `too_dark`'
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: '`throttled` or `reader_busy`'
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /me:
     delete:
       operationId: deleteCurrentUser
@@ -411,6 +469,26 @@ components:
       - ingredients
       - name
       - productId
+    LabelPhotoRequest:
+      type: object
+      properties:
+        photo:
+          type: string
+          format: binary
+          description: A JPEG, PNG, WebP or HEIC image of at most 15 MB and 50 megapixels.
+      required:
+      - photo
+    LabelReading:
+      type: object
+      properties:
+        ingredients:
+          type: array
+          items:
+            type: string
+          description: The top-level ingredients in printed order; a compound keeps
+            its bracketed parts. Empty when the photo shows no ingredient list.
+      required:
+      - ingredients
     OverrideInputRequest:
       type: object
       properties:

@@ -1,0 +1,88 @@
+"""The shape of a text line, and its rectification into a straight crop."""
+
+import math
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+from numpy.typing import NDArray
+
+from labels.ocr.inference import RECOGNITION_HEIGHT, Pixels
+
+Coordinates = NDArray[np.float64]
+
+END_MARGIN_IN_HEIGHTS = 0.6
+MAX_CROP_WIDTH = 3200
+
+
+@dataclass(frozen=True, eq=False)
+class TextLine:
+    """A centre curve, sampled left to right in the upright frame, and the text height, in photo pixels.
+
+    The upright frame is the photo's frame rotated by `angle` radians, so that text runs along +x.
+    """
+
+    xs: Coordinates
+    ys: Coordinates
+    height: float
+    angle: float
+
+    @property
+    def left(self) -> float:
+        return float(self.xs[0])
+
+    @property
+    def right(self) -> float:
+        return float(self.xs[-1])
+
+    @property
+    def width(self) -> float:
+        return self.right - self.left
+
+    @property
+    def aspect_ratio(self) -> float:
+        return self.width / self.height
+
+    def get_y(self, x: float) -> float:
+        return float(np.interp(x, self.xs, self.ys))
+
+    def rotate_half_turn(self) -> "TextLine":
+        return TextLine(-self.xs[::-1], -self.ys[::-1], self.height, self.angle + math.pi)
+
+    def extend(self, distance: float) -> "TextLine":
+        """Lengthen both ends by `distance` along their tangents."""
+        span = min(1.5 * self.height, self.width)
+        left_slope = (self.get_y(self.left + span) - self.ys[0]) / span
+        right_slope = (self.ys[-1] - self.get_y(self.right - span)) / span
+        xs = np.concatenate([[self.left - distance], self.xs, [self.right + distance]])
+        ys = np.concatenate(
+            [[self.ys[0] - left_slope * distance], self.ys, [self.ys[-1] + right_slope * distance]]
+        )
+        return TextLine(xs, ys, self.height, self.angle)
+
+
+def rotate_points(
+    xs: Coordinates, ys: Coordinates, angle: float
+) -> tuple[Coordinates, Coordinates]:
+    cosine, sine = math.cos(angle), math.sin(angle)
+    return xs * cosine - ys * sine, xs * sine + ys * cosine
+
+
+def rectify_line(image: Pixels, line: TextLine, horizontal_scale: float = 1.0) -> Pixels:
+    """Resample `image` along the line's centre curve into a crop of height RECOGNITION_HEIGHT.
+
+    Columns stay vertical in the upright frame, as letters do on a cylinder.
+    """
+    extended = line.extend(END_MARGIN_IN_HEIGHTS * line.height)
+    crop_width = round(extended.aspect_ratio * RECOGNITION_HEIGHT * horizontal_scale)
+    crop_width = min(max(crop_width, RECOGNITION_HEIGHT), MAX_CROP_WIDTH)
+    # cv2.remap has no area filter, so large text is sampled densely and then reduced.
+    oversampling = min(math.ceil(line.height / RECOGNITION_HEIGHT), 3)
+    xs = np.linspace(extended.left, extended.right, crop_width * oversampling)
+    offsets = np.linspace(-line.height / 2, line.height / 2, RECOGNITION_HEIGHT * oversampling)
+    ys = np.interp(xs, extended.xs, extended.ys) + offsets[:, np.newaxis]
+    map_x, map_y = (values.astype(np.float32) for values in rotate_points(xs, ys, line.angle))
+    crop = cv2.remap(image, map_x, map_y, cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE)
+    return np.asarray(
+        cv2.resize(crop, (crop_width, RECOGNITION_HEIGHT), interpolation=cv2.INTER_AREA), np.uint8
+    )

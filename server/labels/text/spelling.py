@@ -1,0 +1,131 @@
+"""Corrects misread words against the vocabulary, and keeps unknown words as they were read."""
+
+import re
+from collections.abc import Set
+
+from rapidfuzz import process
+from rapidfuzz.distance import Levenshtein
+
+from labels.text.normalization import WORD_PATTERN, create_key, fold_text
+from labels.text.vocabulary import Vocabulary
+
+MIN_CORRECTABLE_LENGTH = 4
+MIN_CONTEXT_FREE_LENGTH = 7
+CHARACTERS_PER_EDIT = 5
+MAX_EDIT_COUNT = 3
+WRAPPED_WORD_PATTERN = re.compile(r"([^\W_]+)([-‐–.]?)[\n\f](?=([^\W_]+))")
+ADJACENT_WORDS_PATTERN = re.compile(r"([^\W\d_]+) (?=([^\W\d_]+))")
+COLOR_INDEX_PATTERN = re.compile(r"\bC\.?[Il1i]\.? ?([\dOo]{5})\b")
+NUMBER_PATTERN = re.compile(r"\b(?:\d[\dO]*O[\dO]*|O(?=[.,]\d))\b")
+
+
+def join_wrapped_words(text: str, vocabulary: Vocabulary) -> str:
+    """Removes line breaks inside words, and the hyphen where it is not part of the name."""
+
+    def join(match: re.Match[str]) -> str:
+        left, hyphen, right = match.groups()
+        are_words = vocabulary.is_known_word(left) and vocabulary.is_known_word(right)
+        if left.isalpha() and vocabulary.is_known_word(left + right) and (hyphen or not are_words):
+            return left
+        if hyphen in ("", "."):
+            return match.group()
+        is_compound = are_words or not (left[-1].isalpha() and right[0].isalpha())
+        changes_case = left[-1].islower() and right[0].isupper()
+        return f"{left}-" if is_compound or changes_case else left
+
+    return WRAPPED_WORD_PATTERN.sub(join, text)
+
+
+def correct_spelling(text: str, vocabulary: Vocabulary, certain_words: Set[str]) -> str:
+    """Returns `text` with misread words corrected.
+
+    A word whose key is in `certain_words` was read without doubt, so it is never replaced by a
+    similar one: "sulfite" is one letter from "sulfate".
+    """
+    text = COLOR_INDEX_PATTERN.sub(lambda code: f"CI {code[1].upper().replace('O', '0')}", text)
+    text = NUMBER_PATTERN.sub(lambda number: number.group().replace("O", "0"), text)
+    text = join_broken_words(text, vocabulary)
+    words = list(WORD_PATTERN.finditer(text))
+    keys = ["", *(create_key(word.group()) for word in words), ""]
+    for index, word in reversed(list(enumerate(words, start=1))):
+        key = keys[index]
+        if len(key) < MIN_CORRECTABLE_LENGTH or sum(map(str.isdigit, word.group())) > 1:
+            continue
+        if key in vocabulary.words:
+            correction = [key]
+        else:
+            correction = split_joined_words(key, vocabulary)
+        if not correction and key not in certain_words:
+            correction = find_nearest_word(key, keys[index - 1], keys[index + 1], vocabulary)
+        spelling = " ".join(vocabulary.words[part] for part in correction)
+        if correction and spelling != word.group().lower():
+            keys[index] = correction[0]
+            text = text[: word.start()] + respell_word(word.group(), spelling) + text[word.end() :]
+    return text
+
+
+def join_broken_words(text: str, vocabulary: Vocabulary) -> str:
+    def join(match: re.Match[str]) -> str:
+        left, right = match.groups()
+        are_words = vocabulary.is_known_word(left) and vocabulary.is_known_word(right)
+        is_broken = (
+            not are_words and len(left + right) > 5 and vocabulary.is_known_word(left + right)
+        )
+        return left if is_broken else match.group()
+
+    return ADJACENT_WORDS_PATTERN.sub(join, text)
+
+
+def split_joined_words(key: str, vocabulary: Vocabulary) -> list[str]:
+    """Returns the fewest word keys that spell `key`, each pair of which is plausible, or none."""
+    splits: dict[int, list[str]] = {0: []}
+    for end in range(1, len(key) + 1):
+        candidates = [
+            [*words, key[start:end]]
+            for start, words in splits.items()
+            if key[start:end] in vocabulary.words
+            and (not words or can_be_adjacent(words[-1], key[start:end], vocabulary))
+        ]
+        if candidates:
+            splits[end] = min(candidates, key=len)
+    return splits.get(len(key), [])
+
+
+def can_be_adjacent(left_key: str, right_key: str, vocabulary: Vocabulary) -> bool:
+    if (left_key, right_key) in vocabulary.word_pairs:
+        return True
+    is_long = min(len(left_key), len(right_key)) >= MIN_CORRECTABLE_LENGTH
+    return is_long and vocabulary.estimate_boundary_probability(left_key, right_key) > 0.9
+
+
+def find_nearest_word(
+    key: str, previous_key: str, next_key: str, vocabulary: Vocabulary
+) -> list[str]:
+    """Returns the key of the one word that is clearly nearest to `key`, or nothing."""
+    max_distance = min(1 + len(key) // CHARACTERS_PER_EDIT, MAX_EDIT_COUNT)
+    matches = process.extract(
+        key,
+        vocabulary.words.keys(),
+        scorer=Levenshtein.distance,
+        score_cutoff=max_distance,
+        limit=None,
+    )
+    costs = {}
+    for word, distance, _ in matches:
+        fits_context = bool({(previous_key, word), (word, next_key)} & vocabulary.word_pairs)
+        if fits_context:
+            costs[word] = distance - 1.5
+        elif distance < max_distance and len(word) >= MIN_CONTEXT_FREE_LENGTH:
+            costs[word] = distance
+    nearest = [word for word, cost in costs.items() if cost == min(costs.values())]
+    return nearest if len(nearest) == 1 else []
+
+
+def respell_word(word: str, spelling: str) -> str:
+    """Returns the lower-case `spelling` in the letter case of `word`."""
+    if word.islower() and fold_text(word) == fold_text(spelling):
+        return word
+    if sum(map(str.isupper, word)) > len(word) / 2:
+        return spelling.upper()
+    is_capitalized = word[0].isupper() or (word[0] in "l1" and spelling[0] == "i")
+    return spelling.title() if is_capitalized else spelling

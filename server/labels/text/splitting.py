@@ -1,0 +1,88 @@
+"""Splits the text of an ingredient list into its top-level ingredients."""
+
+import re
+from collections.abc import Set
+
+from labels.text.brackets import balance_brackets, mask_brackets
+from labels.text.normalization import create_key, fold_text
+from labels.text.phrases import COLORANT_CLAUSE_PATTERN, MINOR_INGREDIENT_CLAUSE_PATTERN
+from labels.text.segmentation import split_final_conjunction, split_food_item, split_skincare_item
+from labels.text.separators import BULLETS, find_full_stops, find_separators
+from labels.text.spelling import correct_spelling, join_wrapped_words
+from labels.text.vocabulary import Vocabulary
+
+MAX_ITEM_LENGTH = 1000
+EDGE_CHARACTERS = " \n\f.,:;-–—_'\"`´“”‘’/\\+=<>!?"
+FOOTNOTE_MARK_PATTERN = re.compile(r"[*†‡°^]+")
+LEADING_CONJUNCTION_PATTERN = re.compile(r"^(?:and|&|et)\s+", re.IGNORECASE)
+# A formula or batch code after the last ingredient, such as "[PR-0000919]".
+TRAILING_CODE_PATTERN = re.compile(
+    r"\s*[(\[<](?!C[Il]|E ?\d|INS)[A-Z]{1,5}[-.# ]*\d{4}[^()\[\]]*[)\]>]$"
+)
+
+
+def split_ingredients(text: str, vocabulary: Vocabulary, certain_words: Set[str]) -> list[str]:
+    text = remove_clauses(join_wrapped_words(text, vocabulary))
+    text = correct_spelling(text, vocabulary, certain_words)
+    items = [item for item in split_at_separators(text) if is_ingredient(item, vocabulary)]
+    if not items:
+        return []
+    items[-1] = TRAILING_CODE_PATTERN.sub("", items[-1])
+    split_item = split_skincare_item if is_skincare_list(text, vocabulary) else split_food_item
+    items = [part for item in items for part in split_item(item, vocabulary)]
+    if len(items) > 1:
+        items[-1:] = split_final_conjunction(items[-1], vocabulary)
+    return [format_item(item) for item in items if is_ingredient(item, vocabulary)]
+
+
+def remove_clauses(text: str) -> str:
+    """Replaces top-level clauses such as "contains 2% or less of" with a comma."""
+    for clause in reversed(list(COLORANT_CLAUSE_PATTERN.finditer(fold_text(text)))):
+        text = f"{text[: clause.start()]},{text[clause.end() :]}"
+    masked_text = mask_brackets(fold_text(text))
+    for clause in reversed(list(MINOR_INGREDIENT_CLAUSE_PATTERN.finditer(masked_text))):
+        text = f"{text[: clause.start()]},{text[clause.end() :]}"
+    return text
+
+
+def split_at_separators(text: str) -> list[str]:
+    masked_text = mask_brackets(text)
+    spans = [match.span() for match in find_separators(masked_text) + find_full_stops(masked_text)]
+    items, item_start = [], 0
+    for start, end in [*sorted(spans), (len(text), len(text))]:
+        item = FOOTNOTE_MARK_PATTERN.sub("", text[item_start:start]).strip(EDGE_CHARACTERS)
+        item_start = end
+        if items and item.startswith("(") and item.endswith(")"):
+            items[-1] += f" {item}"
+        elif item:
+            items.append(balance_brackets(item))
+    return items
+
+
+def is_skincare_list(text: str, vocabulary: Vocabulary) -> bool:
+    """Returns whether more runs of one to three words name skincare than food ingredients."""
+    words = text.split()
+    keys = {
+        create_key("".join(words[start : start + count]))
+        for start in range(len(words))
+        for count in (1, 2, 3)
+    }
+    return len(keys & vocabulary.skincare_entries.keys()) > len(keys & vocabulary.food_keys)
+
+
+def is_ingredient(item: str, vocabulary: Vocabulary) -> bool:
+    has_word = re.search(r"[^\W\d_]{3}|\b(?:E|INS|CI|B) ?\d", item) is not None
+    return len(item) <= MAX_ITEM_LENGTH and (has_word or vocabulary.is_known_name(item))
+
+
+def format_item(item: str) -> str:
+    """Returns `item` on one line, with commas between its bracketed parts."""
+    item = re.sub(rf"\s*[{BULLETS}]\s*", ", ", item)
+    item = re.sub(r"(?<=\S/)[\n\f]|[\n\f](?=/\S)", "", item)
+    item = re.sub(r"(?<=[^\W\d_]{2}|\w\))\.(?=\s)", lambda stop: restore_comma(item, stop), item)
+    return LEADING_CONJUNCTION_PATTERN.sub("", " ".join(item.split()))
+
+
+def restore_comma(item: str, stop: re.Match[str]) -> str:
+    """A full stop inside an item is a misread comma, unless it ends an abbreviation."""
+    return "," if any(other.start() == stop.start() for other in find_full_stops(item)) else "."
