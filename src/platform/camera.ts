@@ -6,6 +6,8 @@ export type CameraPermission =
 
 export interface CameraHandle {
   takePhoto(): Promise<Photo>;
+  /** `point` is relative to the preview's top left corner. */
+  focusAt(point: { x: number; y: number }): void;
 }
 
 export interface CameraPreviewProps {
@@ -16,6 +18,8 @@ export interface CameraPreviewProps {
   onBarcodeDetected(value: string): void;
   /** Called when no camera exists or the camera session fails. */
   onUnavailable(): void;
+  /** Called when the torch fails to turn on, or the camera has none. */
+  onTorchUnavailable(): void;
 }
 
 export interface Camera {

@@ -1,0 +1,116 @@
+import { act, render } from '@testing-library/react-native';
+import { check, request } from 'react-native-permissions';
+import {
+  Camera,
+  type CameraViewProps,
+  useObjectOutput,
+} from 'react-native-vision-camera';
+import type { CameraPreviewProps } from '../camera';
+import { createCamera } from './camera';
+
+const mockSetTorchMode = jest.fn();
+
+jest.mock('react-native-fs', () => ({}));
+jest.mock('react-native-permissions', () => ({
+  PERMISSIONS: { IOS: { CAMERA: 'ios.permission.CAMERA' } },
+  check: jest.fn(),
+  request: jest.fn(),
+}));
+jest.mock('react-native-vision-camera', () => ({
+  Camera: jest.fn(({ ref }) => {
+    ref.current = { controller: { setTorchMode: mockSetTorchMode } };
+    return null;
+  }),
+  CommonResolutions: {},
+  isScannedCode: (object: object) => 'value' in object,
+  useObjectOutput: jest.fn(),
+  usePhotoOutput: jest.fn(),
+}));
+
+async function renderPreview(overrides: Partial<CameraPreviewProps> = {}) {
+  const { Preview } = createCamera();
+  const props = {
+    ref: null,
+    isActive: true,
+    isTorchOn: false,
+    onBarcodeDetected: jest.fn(),
+    onUnavailable: jest.fn(),
+    onTorchUnavailable: jest.fn(),
+    ...overrides,
+  };
+  await render(<Preview {...props} />);
+  return props;
+}
+
+async function startSession() {
+  const cameraProps: CameraViewProps = (Camera as unknown as jest.Mock).mock
+    .lastCall[0];
+  await act(async () => cameraProps.onStarted?.());
+}
+
+beforeEach(() => mockSetTorchMode.mockReset().mockResolvedValue(undefined));
+
+describe('camera permission', () => {
+  it.each([
+    ['granted', 'granted'],
+    ['denied', 'undetermined'],
+    ['blocked', 'denied'],
+    ['unavailable', 'unavailable'],
+  ] as const)(
+    'maps the status %s to %s before a request',
+    async (status, expected) => {
+      jest.mocked(check).mockResolvedValue(status);
+      await expect(createCamera().getPermission()).resolves.toBe(expected);
+    },
+  );
+
+  it('stays denied after a refusal on Android', async () => {
+    jest.mocked(check).mockResolvedValue('denied');
+    jest.mocked(request).mockResolvedValue('denied');
+    const camera = createCamera();
+
+    await camera.requestPermission();
+
+    await expect(camera.getPermission()).resolves.toBe('denied');
+  });
+});
+
+describe('camera preview', () => {
+  it('reports each scanned code that has a value', async () => {
+    const { onBarcodeDetected } = await renderPreview();
+    const objects = [
+      { value: '5012345678900' },
+      { value: undefined },
+      { faceID: 1 },
+    ];
+
+    jest
+      .mocked(useObjectOutput)
+      .mock.lastCall?.[0].onObjectsScanned?.(objects as never);
+
+    expect(jest.mocked(onBarcodeDetected).mock.calls).toEqual([
+      ['5012345678900'],
+    ]);
+  });
+
+  it('sets the torch only after the session starts', async () => {
+    await renderPreview({ isTorchOn: true });
+    expect(mockSetTorchMode).not.toHaveBeenCalled();
+
+    await startSession();
+
+    expect(mockSetTorchMode).toHaveBeenCalledWith('on');
+  });
+
+  it('reports a torch failure separately from a session failure', async () => {
+    mockSetTorchMode.mockRejectedValue(new Error('No flash unit'));
+    const { onTorchUnavailable, onUnavailable } = await renderPreview({
+      isTorchOn: true,
+    });
+
+    await startSession();
+
+    expect(onTorchUnavailable).toHaveBeenCalledTimes(1);
+    expect(onUnavailable).not.toHaveBeenCalled();
+  });
+});
