@@ -1,0 +1,11 @@
+import { AppState } from 'react-native';
+
+/** Returns a function that unsubscribes. */
+export function subscribeToForeground(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      listener();
+    }
+  });
+  return () => subscription.remove();
+}
