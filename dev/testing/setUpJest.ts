@@ -5,3 +5,6 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+
+// Fake timers make debounces, retries and expiry deterministic.
+beforeEach(() => jest.useFakeTimers());

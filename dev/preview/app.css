@@ -1,0 +1,34 @@
+@import '@fontsource-variable/inter/opsz.css';
+
+html,
+body,
+#root {
+  display: flex;
+  flex: 1;
+  height: 100%;
+  margin: 0;
+  min-width: 0;
+  overflow: hidden;
+}
+
+body * {
+  font-family: 'Inter Variable', sans-serif !important;
+  scrollbar-width: none;
+}
+
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+/* Safe area insets. react-native-safe-area-context measures this element. */
+body > div[style*='safe-area-inset'] {
+  padding-top: 20px !important;
+}
+
+@media (min-height: 700px) {
+  body > div[style*='safe-area-inset'] {
+    padding-top: 47px !important;
+    padding-bottom: 26px !important;
+  }
+}

@@ -1,0 +1,6 @@
+import type { Scenario } from './scenario';
+import { subscriptionScenarios } from './subscriptionScenarios';
+
+export const scenarios: Record<string, Scenario> = {
+  ...subscriptionScenarios,
+};

@@ -1,0 +1,3 @@
+import { runServerCommand } from './serverProcess';
+
+runServerCommand(process.argv.slice(2));
