@@ -5,6 +5,7 @@ from pathlib import Path
 
 import django_stubs_ext
 import environ
+from django.conf import global_settings
 
 # Makes Django's and DRF's generic classes subscriptable at run time.
 django_stubs_ext.monkeypatch()
@@ -92,6 +93,24 @@ DICTIONARY_DIRECTORY = Path(env.str("DICTIONARY_DIRECTORY", default=BASE_DIR.par
 # must stay below gunicorn's thread count, so that other requests always find a thread.
 LABEL_THREAD_COUNT = env.int("LABEL_THREAD_COUNT", default=min(os.cpu_count() or 1, 4))
 LABEL_QUEUE_CAPACITY = env.int("LABEL_QUEUE_CAPACITY", default=3)
+
+# Scheduled imports read dumps from an S3-compatible bucket if one is named, else from a directory.
+if CATALOGUE_DUMP_BUCKET := env.str("CATALOGUE_DUMP_BUCKET", default=""):
+    CATALOGUE_DUMP_STORAGE = {
+        "BACKEND": "storages.backends.s3.S3Storage",
+        # Without max_memory_size, django-storages holds the whole download in memory.
+        "OPTIONS": {"bucket_name": CATALOGUE_DUMP_BUCKET, "max_memory_size": 16 * 1024 * 1024},
+    }
+else:
+    CATALOGUE_DUMP_STORAGE = {
+        "BACKEND": "django.core.files.storage.FileSystemStorage",
+        "OPTIONS": {"location": env.str("CATALOGUE_DUMP_DIRECTORY", default=BASE_DIR / "dumps")},
+    }
+STORAGES = {**global_settings.STORAGES, "catalogue_dumps": CATALOGUE_DUMP_STORAGE}
+
+CELERY_BROKER_URL = env.str("CELERY_BROKER_URL", default="redis://localhost:6379/0")
+CATALOGUE_REFRESH_DUMPS = env.list("CATALOGUE_REFRESH_DUMPS", default=[])
+CATALOGUE_REFRESH_SCHEDULE = env.str("CATALOGUE_REFRESH_SCHEDULE", default="0 3 * * sun")
 
 SPECTACULAR_SETTINGS = {
     "TITLE": "Porelight API",

@@ -6,10 +6,11 @@ from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from functools import cache, lru_cache
 from pathlib import Path
+from typing import NamedTuple
 
 from catalogue.importing.rows import DumpRow, InvalidRowError, SkipReason
 from catalogue.models import Category, DataSource
-from catalogue.search.text import split_words
+from catalogue.search.text import fold_text, split_words
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 MAX_KEYWORD_LENGTH = 5
@@ -20,12 +21,17 @@ OUT_OF_SCOPE_TAGS = {"en:open-pet-food-facts", "en:pet-food", "en:non-food-produ
 
 # A phrase ends at punctuation or at a preposition: "tuna in olive oil" is tuna.
 PHRASE_SEPARATOR_PATTERN = re.compile(r"[,;:(|]|\s[-–]\s")
-PREPOSITIONS = {"with", "w", "in", "for", "from", "on", "made", "au", "aux", "avec", "de", "d", "a"}
+PREPOSITIONS = {"with", "w", "in", "for", "from", "on", "made", "au", "aux", "avec", "de"}
 # Words that follow the head noun without changing it: "cola zero 330 ml".
 TRAILING_WORDS = {
     *("original", "classic", "organic", "bio", "light", "lite", "zero", "unsweetened", "plain"),
     *("mini", "minis", "pack", "g", "kg", "ml", "cl", "l", "oz", "fl", "lb", "ct", "x"),
+    *("slices", "pieces", "halves", "chunks", "sticks", "strips", "fillets", "florets", "hearts"),
 }
+# Splits "spf50" and German compounds such as "fusscreme".
+COMPOUND_BOUNDARY_PATTERN = re.compile(
+    r"(?<=spf)(?=\d)|(?<=\w{3})(?=(?:creme|lotion|seife|shampoo)\b)"
+)
 
 Words = tuple[str, ...]
 
@@ -37,6 +43,13 @@ class TypeRule:
     category: str
     product_type: str | None = None
     glycemic_reference: str | None = None
+    # The rule's keywords identify a food wherever they are: "protein shake chocolate".
+    matches_anywhere: bool = False
+
+
+class KeywordMatch(NamedTuple):
+    rule: TypeRule
+    word_count: int
 
 
 UNKNOWN_FOOD = TypeRule(priority=-1, category=Category.FOOD)
@@ -52,12 +65,16 @@ class RuleSet:
         rules = map(self.by_source_category.get, map(normalize_category, source_categories))
         return min(filter(None, rules), default=None)
 
-    def match_suffix(self, words: Words) -> TypeRule | None:
-        """Returns the rule of the longest keyword that ends `words`."""
+    def match_suffix(self, words: Words) -> KeywordMatch | None:
+        """Matches the longest keyword that ends `words`."""
         for length in range(min(len(words), MAX_KEYWORD_LENGTH), 0, -1):
             if rule := self.by_keyword.get(words[-length:]):
-                return rule
+                return KeywordMatch(rule, length)
         return None
+
+    def match_all(self, words: Words) -> list[KeywordMatch]:
+        matches = (self.match_suffix(words[: index + 1]) for index in range(len(words)))
+        return [match for match in matches if match]
 
 
 def classify_row(row: DumpRow) -> TypeRule:
@@ -72,24 +89,38 @@ def classify_row(row: DumpRow) -> TypeRule:
 def classify_skincare(name: str, source_categories: list[str]) -> TypeRule:
     """A keyword counts anywhere in the name, because cosmetic names have no fixed word order."""
     rule_set = load_rule_set("skincare_types.toml")
-    words = split_name(name)
-    rules = [rule_set.match_suffix(words[: index + 1]) for index in range(len(words))]
-    rules.append(rule_set.match_source_categories(source_categories))
-    return min(filter(None, rules), default=UNKNOWN_SKINCARE)
+    rules = [match.rule for match in rule_set.match_all(split_name(name))]
+    if source_rule := rule_set.match_source_categories(source_categories):
+        rules.append(source_rule)
+    return min(rules, default=UNKNOWN_SKINCARE)
 
 
 def classify_food(name: str, source_categories: list[str]) -> TypeRule:
     """The source's category decides, and the name refines it: "brown rice" within rice."""
     rule_set = load_rule_set("food_types.toml")
     source_rule = rule_set.match_source_categories(source_categories)
-    name_rule = next(filter(None, map(rule_set.match_suffix, find_head_phrases(name))), None)
-    if source_rule is None or name_rule is None:
-        return source_rule or name_rule or UNKNOWN_FOOD
-    if source_rule.product_type is None:
-        return name_rule if name_rule.category == source_rule.category else source_rule
-    if source_rule.product_type == name_rule.product_type:
-        return min(source_rule, name_rule)
+    match = match_food_name(rule_set, name)
+    if match is None:
+        return source_rule or UNKNOWN_FOOD
+    if source_rule is None or is_refinement(match, source_rule):
+        return match.rule
     return source_rule
+
+
+def is_refinement(match: KeywordMatch, source_rule: TypeRule) -> bool:
+    if source_rule.product_type is None:
+        return match.rule.category == source_rule.category
+    if match.rule.priority > source_rule.priority:
+        return False
+    # A single word that contradicts the source is usually a flavour: "pizza" among crisps.
+    return match.word_count > 1 or match.rule.product_type == source_rule.product_type
+
+
+def match_food_name(rule_set: RuleSet, name: str) -> KeywordMatch | None:
+    for match in rule_set.match_all(split_name(name)):
+        if match.rule.matches_anywhere:
+            return match
+    return next(filter(None, map(rule_set.match_suffix, find_head_phrases(name))), None)
 
 
 def find_head_phrases(name: str) -> Iterator[Words]:
@@ -104,7 +135,8 @@ def find_head_phrases(name: str) -> Iterator[Words]:
 
 
 def split_name(name: str) -> Words:
-    return tuple(split_words(name.replace("&", " and ")))
+    text = fold_text(name).replace("&", " and ")
+    return tuple(split_words(COMPOUND_BOUNDARY_PATTERN.sub(" ", text)))
 
 
 def get_keyword_forms(keyword: str) -> list[Words]:
@@ -124,7 +156,11 @@ def load_rule_set(file_name: str) -> RuleSet:
     rule_set = RuleSet(by_source_category={}, by_keyword={})
     for priority, entry in enumerate(entries):
         rule = TypeRule(
-            priority, entry["category"], entry.get("product_type"), entry.get("glycemic_reference")
+            priority=priority,
+            category=entry["category"],
+            product_type=entry.get("product_type"),
+            glycemic_reference=entry.get("glycemic_reference"),
+            matches_anywhere=entry.get("matches_anywhere", False),
         )
         for source_category in (*entry.get("tags", ()), *entry.get("usda_categories", ())):
             rule_set.by_source_category[normalize_category(source_category)] = rule
