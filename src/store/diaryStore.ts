@@ -9,7 +9,8 @@ import {
   recipeSchema,
   type SkinCheck,
 } from '../domain/diary/diary';
-import { formatLocalDate, type LocalDate } from '../domain/diary/localDate';
+import type { LocalDate } from '../domain/diary/localDate';
+import { getTimestampDate, type Timestamp } from '../domain/diary/timestamp';
 import { getIngredients, type Product } from '../domain/products/product';
 import { getDisplayScore, scoreProduct } from '../domain/products/scoreProduct';
 import { createRecordStore, type RecordStore } from './recordStore';
@@ -21,7 +22,7 @@ export interface DiaryStore {
   /** Keyed by `<productId>:<sequence number>`. */
   recipes: RecordStore<Recipe>;
   getDay(date: LocalDate): DiaryDay;
-  addEntry(product: Product, time: Date): LogEntry;
+  addEntry(product: Product, time: Date | Timestamp): LogEntry;
   updateSkinCheck(date: LocalDate, changes: Partial<SkinCheck>): void;
   hasProductEntries(productId: string): boolean;
   deleteProductEntries(productId: string): void;
@@ -76,16 +77,17 @@ export function createDiaryStore(storage: VersionedStorage): DiaryStore {
     recipes,
     getDay,
     addEntry(product, time) {
+      const at = typeof time === 'string' ? time : formatISO(time);
       const entry: LogEntry = {
         id: uuid.v4(),
         productId: product.id,
         recipeId: findMatchingRecipeIds(product)[0] ?? saveRecipe(product),
         kind: product.category === 'skincare' ? 'applied' : 'ate',
-        at: formatISO(time),
+        at,
         servings: 1,
         scoreAtLog: getDisplayScore(scoreProduct(product)),
       };
-      const date = formatLocalDate(time);
+      const date = getTimestampDate(at);
       const day = getDay(date);
       days.save(date, { ...day, entries: [...day.entries, entry] });
       return entry;
