@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { flagCategoryAppearances } from '../../../components/scoreAppearance';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { TagLabel } from '../../../components/TagLabel';
+import type { Flag } from '../../../domain/scoring/types';
+import { durationsMs } from '../../../theme/dimensions';
+import { formatCount, getPointsTone } from '../flagPresentation';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { DeductionText } from './DeductionText';
+
+const MAX_VISIBLE_FLAG_COUNT = 5;
+const ROW_DELAY_MS = 35;
+
+interface FlagListProps {
+  /** In descending order of points. */
+  flags: Flag[];
+  onSelect(flag: Flag): void;
+}
+
+export function FlagList({ flags, onSelect }: FlagListProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const visibleFlags = flags.slice(0, MAX_VISIBLE_FLAG_COUNT);
+  const totalText = formatCount(flags.length, 'flag');
+  return (
+    <>
+      <SectionHeader
+        title="What matters"
+        detail={
+          visibleFlags.length < flags.length
+            ? `${visibleFlags.length} of ${totalText}`
+            : totalText
+        }
+      />
+      <RowGroup>
+        {visibleFlags.map((flag, index) => {
+          const { icon, tagLabel } = flagCategoryAppearances[flag.category];
+          return (
+            <Animated.View
+              key={flag.key}
+              entering={FadeIn.duration(durationsMs.fade).delay(
+                index * ROW_DELAY_MS,
+              )}
+            >
+              <ListRow
+                title={flag.ingredient}
+                subtitle={flag.reason}
+                tag={<TagLabel label={tagLabel} />}
+                leading={
+                  !isLargeText && (
+                    <IconTile icon={icon} tone={getPointsTone(flag.points)} />
+                  )
+                }
+                trailing={<DeductionText points={flag.points} />}
+                accessibilityDetail={`${tagLabel}, minus ${formatCount(flag.points, 'point')}`}
+                onPress={() => onSelect(flag)}
+              />
+            </Animated.View>
+          );
+        })}
+      </RowGroup>
+    </>
+  );
+}
