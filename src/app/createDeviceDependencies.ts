@@ -28,7 +28,7 @@ export function createDeviceDependencies(apiBaseUrl: string): AppDependencies {
     network: createNetworkStatus(),
     photoLibrary,
     reminders,
-    storage: createStorage(),
+    storage: createStorage('porelight'),
     systemLinks,
     TimePicker,
     createDeviceId,

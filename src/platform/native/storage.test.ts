@@ -5,7 +5,7 @@ jest.mock('react-native-nitro-modules', () => ({}));
 
 describe('createStorage', () => {
   it('keeps only the live keys after compaction', () => {
-    const storage = createStorage();
+    const storage = createStorage('test');
     storage.set('token', 'kept');
     storage.set('diary', 'removed');
     storage.remove('diary');

@@ -5,10 +5,10 @@ const PADDING_KEY = 'compaction-padding';
 const MAX_PAGE_BYTES = 16_384;
 
 /** The native projects exclude MMKV's default directory from backups. */
-export function createStorage(): KeyValueStorage {
+export function createStorage(id: string): KeyValueStorage {
   // By default, MMKV discards the whole file after a checksum error.
   const mmkv = createMMKV({
-    id: 'porelight',
+    id,
     recoveryStrategy: 'recover-on-error',
   });
   return {
