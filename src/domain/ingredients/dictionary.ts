@@ -20,6 +20,7 @@ export interface Vocabulary {
   qualifiers: PhraseSet;
   forms: PhraseSet;
   patterns: PatternIndex;
+  fallbackPatterns: PatternIndex;
 }
 
 export interface Dictionary {
@@ -52,7 +53,11 @@ function createVocabulary(
     entriesByLookupKey,
     qualifiers: createPhraseSet(rules.qualifiers),
     forms: createPhraseSet(rules.forms),
-    patterns: createPatternIndex(rules),
+    patterns: createPatternIndex(rules.patterns, rules.wordSets),
+    fallbackPatterns: createPatternIndex(
+      rules.fallbackPatterns,
+      rules.wordSets,
+    ),
   };
 }
 

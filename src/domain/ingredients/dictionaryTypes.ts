@@ -19,6 +19,8 @@ export interface DictionaryEntry {
   madeFrom?: string[];
   /** True for a class name ("vegetable oil") that its brackets specify. */
   isGeneric?: boolean;
+  /** True when the name also describes other things ("honey mushroom"). */
+  isDescriptive?: boolean;
 }
 
 /** What research shows about a group of entries. */
@@ -30,6 +32,11 @@ export interface Finding {
   source: FlagSource;
 }
 
+export interface PatternRule {
+  key: string;
+  names: string[];
+}
+
 /** One file of dictionary/rules. */
 export interface NameRules {
   /** Phrases that never change what a name refers to ("organic"). */
@@ -37,7 +44,10 @@ export interface NameRules {
   /** Phrases that name a form of an ingredient ("powder"). */
   forms: string[];
   wordSets: Record<string, string[]>;
-  patterns: { key: string; names: string[] }[];
+  /** The first rule that matches an unlisted name wins. */
+  patterns: PatternRule[];
+  /** Broad classes of neutral names, tried when nothing else matches. */
+  fallbackPatterns: PatternRule[];
 }
 
 export interface IngredientMatch {

@@ -1,100 +1,27 @@
 import type { Vocabulary } from './dictionary';
 import type { DictionaryEntry, MatchResult } from './dictionaryTypes';
-import { findPatternKey } from './namePatterns';
-import { createLookupKey, splitNameWords } from './nameWords';
+import {
+  findEntryByWords,
+  findListedEntry,
+  findLongestName,
+  lookUpPattern,
+  MAX_NAME_WORD_COUNT,
+  type ListedName,
+} from './findEntry';
+import { splitNameWords } from './nameWords';
 import { measurePhrase, removePhrases } from './phraseSet';
 
 const CONJUNCTION =
-  /\s(?:and\s?\/\s?or|and|or|with|in|plus|et|ou|und|y)\s|&\/or|[&+]/i;
-const SYNONYM_SEPARATOR = /[/\\]|\s[-–]\s/;
-const MAX_NAME_WORD_COUNT = 14;
-const MAX_SEGMENT_WORD_COUNT = 6;
+  /\s(?:and ?\/ ?or|and|or|with|in|plus|containing|contains|et|ou|und|y)\s|&\/or|[&+]/i;
+const SYNONYM_SEPARATOR = /[/\\]|\s-\s/;
+/** The purpose or origin that may follow a name: "pectin as a thickener". */
+const TRAILING_NOTE =
+  /\s(?:added )?(?:to|as|for|(?:derived |made |not )?from)\s.*/i;
+const MAX_NAME_LENGTH = 300;
 
-export const NO_MATCH: MatchResult = { matches: [], isRecognized: false };
+const NO_MATCH: MatchResult = { matches: [], isRecognized: false };
 
-function lookUp(words: readonly string[], vocabulary: Vocabulary) {
-  return vocabulary.entriesByLookupKey.get(createLookupKey(words));
-}
-
-function lookUpPattern(words: readonly string[], vocabulary: Vocabulary) {
-  const key = findPatternKey(vocabulary.patterns, words);
-  return key === undefined ? undefined : vocabulary.entriesByKey.get(key);
-}
-
-/** Finds the entry that lists this name, with or without its qualifiers. */
-export function findListedEntry(
-  name: string,
-  vocabulary: Vocabulary,
-): DictionaryEntry | undefined {
-  const words = splitNameWords(name);
-  return (
-    lookUp(words, vocabulary) ??
-    lookUp(removePhrases(vocabulary.qualifiers, words), vocabulary)
-  );
-}
-
-/** Finds the entry of an unlisted name by pattern, or without its form words. */
-function findDerivedEntry(words: readonly string[], vocabulary: Vocabulary) {
-  const entry = lookUpPattern(words, vocabulary);
-  if (entry) {
-    return entry;
-  }
-  const baseWords = removePhrases(vocabulary.forms, words);
-  return baseWords.length === words.length
-    ? undefined
-    : (lookUp(baseWords, vocabulary) ?? lookUpPattern(baseWords, vocabulary));
-}
-
-function findLongestName(
-  words: readonly string[],
-  startIndex: number,
-  vocabulary: Vocabulary,
-) {
-  const maxLength = Math.min(MAX_SEGMENT_WORD_COUNT, words.length - startIndex);
-  for (let length = maxLength; length > 0; length--) {
-    const entry = lookUp(
-      words.slice(startIndex, startIndex + length),
-      vocabulary,
-    );
-    if (entry) {
-      return { entry, length };
-    }
-  }
-  return undefined;
-}
-
-/**
- * Reads words that consist entirely of listed names: a compound ("cherry
- * tomato") or names whose comma is missing. Returns [] if a word is left over.
- */
-function findSequenceEntries(words: readonly string[], vocabulary: Vocabulary) {
-  const segments: { entry: DictionaryEntry; length: number }[] = [];
-  let index = 0;
-  while (index < words.length) {
-    const segment = findLongestName(words, index, vocabulary);
-    const length =
-      segment?.length ?? measurePhrase(vocabulary.forms, words, index);
-    if (length === 0) {
-      return [];
-    }
-    if (segment) {
-      segments.push(segment);
-    }
-    index += length;
-  }
-  // In a food name, one word before another name describes it: a "honey
-  // mushroom" holds no honey.
-  return segments
-    .filter(
-      (segment, segmentIndex) =>
-        vocabulary.kind === 'skincare' ||
-        segment.length > 1 ||
-        segmentIndex === segments.length - 1,
-    )
-    .map(segment => segment.entry);
-}
-
-function createResult(
+export function createResult(
   entries: readonly DictionaryEntry[],
   labelName: string,
 ): MatchResult {
@@ -113,45 +40,82 @@ export function mergeResults(results: readonly MatchResult[]): MatchResult {
   };
 }
 
+/**
+ * Reads words that consist entirely of listed names: a compound ("cherry
+ * tomato") or names whose comma is missing. Returns [] if a word is left over.
+ */
+function findSequenceEntries(words: readonly string[], vocabulary: Vocabulary) {
+  const names: ListedName[] = [];
+  let index = 0;
+  while (index < words.length) {
+    const name = findLongestName(words, index, vocabulary);
+    const formLength = measurePhrase(vocabulary.forms, words, index);
+    if (name && name.length > formLength) {
+      names.push(name);
+    } else if (formLength === 0) {
+      return [];
+    }
+    index += Math.max(name?.length ?? 0, formLength);
+  }
+  // Before another name, such a word only describes it: "honey mushroom".
+  const lastName = names[names.length - 1];
+  return names
+    .filter(
+      name => name === lastName || name.length > 1 || !name.entry.isDescriptive,
+    )
+    .map(name => name.entry);
+}
+
 /** In "coconut and jojoba oil" the last word belongs to both names. */
-function matchCoordinatedNames(names: string[], vocabulary: Vocabulary) {
-  const sharedWord = names[names.length - 1]?.trim().split(' ').pop() ?? '';
+function matchCoordinatedNames(texts: string[], vocabulary: Vocabulary) {
+  const names = texts.map(text => text.trim()).filter(name => name !== '');
+  const sharedWord = names[names.length - 1]?.split(' ').pop() ?? '';
   return mergeResults(
     names.map((name, index) => {
-      const ownResult = matchName(name.trim(), vocabulary);
-      const sharedEntry =
-        index < names.length - 1 && !ownResult.isRecognized
-          ? findListedEntry(`${name} ${sharedWord}`, vocabulary)
-          : undefined;
-      return sharedEntry ? createResult([sharedEntry], name.trim()) : ownResult;
+      const ownResult = matchName(name, vocabulary);
+      const isIncomplete =
+        index < names.length - 1 &&
+        ownResult.matches.every(({ entry }) => entry.isGeneric && !entry.flag);
+      const sharedEntry = isIncomplete
+        ? findListedEntry(`${name} ${sharedWord}`, vocabulary)
+        : undefined;
+      return sharedEntry ? createResult([sharedEntry], name) : ownResult;
     }),
   );
 }
 
 /** Matches a name without brackets. Every step accounts for the whole name. */
 export function matchName(name: string, vocabulary: Vocabulary): MatchResult {
-  const allWords = splitNameWords(name);
-  const exactEntry = lookUp(allWords, vocabulary);
-  if (exactEntry) {
-    return createResult([exactEntry], name);
-  }
-  const words = removePhrases(vocabulary.qualifiers, allWords);
-  if (words.length === 0 || words.length > MAX_NAME_WORD_COUNT) {
+  if (name.length > MAX_NAME_LENGTH) {
     return NO_MATCH;
   }
-  const listedEntry = lookUp(words, vocabulary);
-  if (listedEntry) {
-    return createResult([listedEntry], name);
+  // A colon follows a role or a component: "emulsifier: lecithin".
+  if (name.includes(':')) {
+    return matchCoordinatedNames(name.split(':'), vocabulary);
+  }
+  const allWords = splitNameWords(name);
+  const entry = findEntryByWords(allWords, vocabulary);
+  if (entry) {
+    return createResult([entry], name);
+  }
+  if (TRAILING_NOTE.test(name)) {
+    return matchName(name.replace(TRAILING_NOTE, ''), vocabulary);
   }
   if (CONJUNCTION.test(name)) {
     return matchCoordinatedNames(name.split(CONJUNCTION), vocabulary);
   }
-  const derivedEntry = findDerivedEntry(words, vocabulary);
-  if (derivedEntry) {
-    return createResult([derivedEntry], name);
+  const synonyms = SYNONYM_SEPARATOR.test(name)
+    ? matchCoordinatedNames(name.split(SYNONYM_SEPARATOR), vocabulary)
+    : NO_MATCH;
+  if (synonyms.isRecognized || allWords.length > MAX_NAME_WORD_COUNT) {
+    return synonyms;
   }
-  if (SYNONYM_SEPARATOR.test(name)) {
-    return matchCoordinatedNames(name.split(SYNONYM_SEPARATOR), vocabulary);
+  const words = removePhrases(vocabulary.qualifiers, allWords);
+  const sequence = findSequenceEntries(words, vocabulary);
+  if (sequence.length > 0) {
+    return createResult(sequence, name);
   }
-  return createResult(findSequenceEntries(words, vocabulary), name);
+  const { fallbackPatterns } = vocabulary;
+  const fallbackEntry = lookUpPattern(words, fallbackPatterns, vocabulary);
+  return fallbackEntry ? createResult([fallbackEntry], name) : synonyms;
 }

@@ -1,4 +1,4 @@
-import type { NameRules } from './dictionaryTypes';
+import type { NameRules, PatternRule } from './dictionaryTypes';
 import { splitNameWords } from './nameWords';
 
 interface NamePattern {
@@ -12,9 +12,9 @@ interface NamePattern {
 export type PatternIndex = ReadonlyMap<string, readonly NamePattern[]>;
 
 const MAX_WILDCARD_WORD_COUNT = 6;
-// A wildcard never spans these, so a sentence or a denial is not a name.
+// A wildcard never spans these, so a pair, a sentence or a denial is not a name.
 const FUNCTION_WORD =
-  'no|not|non|without|free|sans?|ohne|sin|instead|than|the|is|are|for|to|our|your?|use|after|like';
+  'and|or|with|in|et|und|no|not|non|without|free|sans?|ohne|sin|instead|than|the|is|are|for|to|our|your?|use|after|like';
 const WILDCARD = `(?:(?!(?:${FUNCTION_WORD}) )[^ ]+ ){0,${MAX_WILDCARD_WORD_COUNT}}`;
 
 function isLiteral(token: string): boolean {
@@ -44,15 +44,18 @@ function compileToken(token: string, wordSets: Map<string, string>): string {
  * Compiles whole-name patterns. Tokens: `*` is any words or none, `?` one
  * word, `#` a number, `a|b` either word, and `{name}` a phrase of a word set.
  */
-export function createPatternIndex(rules: NameRules): PatternIndex {
+export function createPatternIndex(
+  rules: readonly PatternRule[],
+  phrasesBySetName: NameRules['wordSets'],
+): PatternIndex {
   const wordSets = new Map(
-    Object.entries(rules.wordSets).map(([name, phrases]) => [
+    Object.entries(phrasesBySetName).map(([name, phrases]) => [
       name,
       foldPhrases(phrases).join('|'),
     ]),
   );
   const patternIndex = new Map<string, NamePattern[]>();
-  rules.patterns.forEach(({ key, names }, priority) => {
+  rules.forEach(({ key, names }, priority) => {
     for (const name of names) {
       const tokens = name.split(' ');
       const source = tokens.map(token => compileToken(token, wordSets));

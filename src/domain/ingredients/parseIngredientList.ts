@@ -1,11 +1,29 @@
 import { balanceBrackets } from './brackets';
-import { splitItems } from './splitItems';
+import { cleanLabelText } from './cleanLabelText';
+import { LEAD_IN, STATEMENT_SENTENCE } from './labelPhrases';
+import { removeStatements } from './removeStatements';
+import { resolveSeparators } from './resolveSeparators';
+import { splitItems, splitSentences } from './splitItems';
+import { splitRunOnRow } from './splitRunOnRow';
+import { splitSections } from './splitSections';
+import { tidyRow } from './tidyRow';
 
+function splitSection(section: string): string[] {
+  const list = removeStatements(section.replace(LEAD_IN, ','));
+  return splitSentences(resolveSeparators(list))
+    .filter(
+      (sentence, index) => index === 0 || !STATEMENT_SENTENCE.test(sentence),
+    )
+    .flatMap(splitItems);
+}
+
+/**
+ * Returns the top-level ingredients of catalogue or pasted text, in label
+ * order. Sub-ingredients stay in round brackets. Runs in linear time.
+ */
 export function parseIngredientList(text: string): string[] {
-  const list = text
-    .replace(/^\s*ingredients:/i, '')
-    .replace(/[_*]/g, '')
-    .replace(/\n/g, ',')
-    .replace(/\.\s*$/, '');
-  return splitItems(balanceBrackets(list));
+  return splitSections(balanceBrackets(cleanLabelText(text)))
+    .flatMap(splitSection)
+    .flatMap(splitRunOnRow)
+    .flatMap(item => tidyRow(item) ?? []);
 }

@@ -1,0 +1,48 @@
+const ENTITY = /&(?:amp;)?(#x?[\da-f]{1,5}|[a-z]{2,6});/gi;
+const NAMED_ENTITIES: Record<string, string> = {
+  amp: '&',
+  apos: "'",
+  bull: '•',
+  eacute: 'é',
+  egrave: 'è',
+  gt: '>',
+  lt: '<',
+  rsquo: "'",
+};
+
+/** Applied in order. */
+const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+  [/<(?:br|\/p|\/li)\s?\/?>|\r\n?|[\u2028\u2029]/gi, '\n'],
+  [/<\/?(?:b|em|i|li|p|span|strong|u|ul)(?: [^<>]{0,80})?>/gi, ''],
+  // Invisible characters, allergen markup, quotation marks and footnote marks.
+  [/\u00ad\n|[\u00ad\u200b-\u200f\u2060\ufeff_"“”«»*†‡^°¹²³®™]/g, ''],
+  [/[，、،]/g, ','],
+  [/[\u2010-\u2015\u2212]/g, '-'],
+  [/[\t;•·●▪◦∙|]|\(and\)/gi, ','],
+  [/[^\S\n]{2,}|[^\S\n ]/g, ' '],
+  [/ \n ?|\n /g, '\n'],
+  // List markers: "- water", "2. glycerin".
+  [/^(?:-(?=[ a-z])|\d{1,3}[.)] ) ?/gim, ''],
+  // Line-break hyphens: "myris-\ntate" loses its hyphen, "PEG-\n100" keeps it.
+  [/([a-z])-\n(?=[a-z])/gi, '$1'],
+  [/([a-z\d])-\n/gi, '$1-'],
+];
+
+function decodeEntity(_entity: string, name: string): string {
+  if (!name.startsWith('#')) {
+    return NAMED_ENTITIES[name.toLowerCase()] ?? ' ';
+  }
+  const codePoint = Number(name.slice(1).replace(/^x/i, '0x'));
+  return Number.isNaN(codePoint) ? ' ' : String.fromCodePoint(codePoint);
+}
+
+/** Removes markup, turns every list separator into a comma and keeps line breaks. */
+export function cleanLabelText(text: string): string {
+  const decoded = text
+    .replace(ENTITY, decodeEntity)
+    .replace(/[\uff01-\uff5e]/g, fullWidth => fullWidth.normalize('NFKC'));
+  return REPLACEMENTS.reduce(
+    (cleaned, [pattern, replacement]) => cleaned.replace(pattern, replacement),
+    decoded,
+  ).trim();
+}

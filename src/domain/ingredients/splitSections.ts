@@ -1,0 +1,53 @@
+import { isKnownName } from './isKnownName';
+import { BARE_HEADING, HEADING } from './labelPhrases';
+
+const SECONDARY_HEADING = /^(?:inactive|non|other)/i;
+const PROMOTIONAL_PREFIX = /(?:key|hero|star|featured|highlighted) $/i;
+/** "Milk ingredients" is itself an ingredient on Canadian labels. */
+const INGREDIENT_PREFIX = /milk $/i;
+const PREFIX_LENGTH = 12;
+
+/** Distinguishes a list that lacks a heading from a title or sales copy. */
+function isIngredientList(text: string): boolean {
+  const items = text.split(/,|\.\s/).filter(item => item.trim() !== '');
+  return (
+    items.length > 1 && items.filter(isKnownName).length * 2 >= items.length
+  );
+}
+
+function countOpenBrackets(text: string): number {
+  return text.split('(').length - text.split(')').length;
+}
+
+/** Splits balanced text at its ingredient headings, dropping any preamble. */
+export function splitSections(labelText: string): string[] {
+  const text = labelText.replace(BARE_HEADING, '\nIngredients:');
+  const sections: string[] = [];
+  let section = '';
+  let startIndex = 0;
+  let depth = 0;
+  let isPreamble = true;
+  let isPromotional = false;
+
+  for (const { 0: heading, index = 0 } of text.matchAll(HEADING)) {
+    const precedingText = text.slice(startIndex, index);
+    const prefix = precedingText.slice(-PREFIX_LENGTH);
+    section += precedingText;
+    depth += countOpenBrackets(precedingText);
+    startIndex = index + heading.length;
+    if (INGREDIENT_PREFIX.test(prefix)) {
+      section += heading;
+    } else if (depth === 0) {
+      const isList = isPreamble
+        ? SECONDARY_HEADING.test(heading) || isIngredientList(section)
+        : !isPromotional;
+      if (isList) {
+        sections.push(section);
+      }
+      section = '';
+      isPreamble = false;
+      isPromotional = PROMOTIONAL_PREFIX.test(prefix);
+    }
+  }
+  return [...sections, section + text.slice(startIndex)];
+}
