@@ -1,0 +1,108 @@
+import type { LocalDate } from '../diary/localDate';
+import type { DiaryRange, DiaryReader } from './diaryRange';
+import { type Factor, getRecipeFactors } from './factors';
+import {
+  MIN_EXPOSURE_COUNT,
+  type RankedTrigger,
+  rankTriggers,
+} from './rankTriggers';
+
+interface FactorExposures {
+  key: string;
+  factor: Factor;
+  /** Distinct and ascending. */
+  exposureDates: LocalDate[];
+}
+
+export interface Suspect extends RankedTrigger {
+  /** The factor that names the row. */
+  factor: Factor;
+  /** The other factors with the same exposure days. */
+  companions: Factor[];
+  exposureDates: LocalDate[];
+}
+
+export interface SuspectList {
+  suspects: Suspect[];
+  /** Flagged ingredients used so often that there is nothing to compare with. */
+  dailyFactors: Factor[];
+}
+
+function isFlagged(factor: Factor): boolean {
+  return factor.flagCategory !== null;
+}
+
+function collectExposures(diary: DiaryReader, range: DiaryRange) {
+  const exposuresByKey = new Map<string, FactorExposures>();
+  for (const { date, entries } of range.exposureDays) {
+    for (const recipeId of new Set(entries.map(entry => entry.recipeId))) {
+      const recipe = diary.recipes.get(recipeId);
+      for (const factor of recipe ? getRecipeFactors(recipe) : []) {
+        const { key } = factor;
+        const exposures = exposuresByKey.get(key);
+        if (!exposures) {
+          exposuresByKey.set(key, { key, factor, exposureDates: [date] });
+          continue;
+        }
+        const { exposureDates } = exposures;
+        if (exposureDates[exposureDates.length - 1] !== date) {
+          exposureDates.push(date);
+        }
+        // An ingredient can be flagged in drinks and not in food.
+        if (factor.flagCategory !== null) {
+          exposures.factor = factor;
+        }
+      }
+    }
+  }
+  return exposuresByKey;
+}
+
+/** The latest Skin Check is ignored, as its day may not be fully logged yet. */
+function isUsedDaily(exposureDates: LocalDate[], range: DiaryRange): boolean {
+  const checkedDays = range.skinChecks.slice(0, -1);
+  const minExposureCount = Math.max(MIN_EXPOSURE_COUNT, checkedDays.length);
+  return (
+    checkedDays.length >= MIN_EXPOSURE_COUNT &&
+    exposureDates.length >= minExposureCount &&
+    checkedDays.every(({ date }) => exposureDates.includes(date))
+  );
+}
+
+/**
+ * Lists the rows with a positive lift. Every recognised ingredient is tested,
+ * but one that costs no points is listed only when it is significant.
+ */
+export function findSuspects(
+  diary: DiaryReader,
+  range: DiaryRange,
+): SuspectList {
+  const exposuresByKey = collectExposures(diary, range);
+  const allExposures = [...exposuresByKey.values()];
+  const flaggedExposures = allExposures.filter(item => isFlagged(item.factor));
+  // A row is named by its first key, so flagged factors are passed first.
+  const suspects = rankTriggers(range.skinChecks, [
+    ...flaggedExposures,
+    ...allExposures.filter(item => !isFlagged(item.factor)),
+  ]).flatMap((row): Suspect[] => {
+    const [first, ...others] = row.keys.flatMap(
+      key => exposuresByKey.get(key) ?? [],
+    );
+    if (!first || row.lift <= 0) {
+      return [];
+    }
+    const { factor, exposureDates } = first;
+    const isListed =
+      row.isSignificant ||
+      (isFlagged(factor) && !isUsedDaily(exposureDates, range));
+    const companions = others.map(item => item.factor);
+    return isListed ? [{ ...row, factor, companions, exposureDates }] : [];
+  });
+
+  const listedKeys = new Set(suspects.flatMap(suspect => suspect.keys));
+  const dailyFactors = flaggedExposures
+    .filter(({ key }) => !listedKeys.has(key))
+    .filter(({ exposureDates }) => isUsedDaily(exposureDates, range))
+    .map(({ factor }) => factor);
+  return { suspects, dailyFactors };
+}
