@@ -1,6 +1,19 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { addLocalDays, type LocalDate } from './localDate';
+import type { LocalTime } from './timestamp';
+
+// Formatting in UTC keeps the device's time zone from shifting the time.
+const timeFormat = new Intl.DateTimeFormat(undefined, {
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZone: 'UTC',
+});
+
+/** Formats `time` for the device's locale, such as "8:10 AM" or "08:10". */
+export function formatTime(time: LocalTime): string {
+  return timeFormat.format(new Date(`2000-01-01T${time}:00Z`));
+}
 
 export function formatDate(date: LocalDate, pattern: string): string {
   return format(parseISO(date), pattern);

@@ -6,6 +6,8 @@ export const MAX_SERVINGS = 10;
 export const MAX_SEVERITY = 5;
 export const MAX_NOTE_LENGTH = 500;
 
+export const servingsSchema = z.number().min(MIN_SERVINGS).max(MAX_SERVINGS);
+
 const logEntrySchema = z.object({
   id: z.string(),
   productId: z.string(),
@@ -13,7 +15,7 @@ const logEntrySchema = z.object({
   kind: z.enum(['ate', 'applied']),
   /** ISO 8601 local date and time with the UTC offset at the time of logging. */
   at: z.string(),
-  servings: z.number().min(MIN_SERVINGS).max(MAX_SERVINGS),
+  servings: servingsSchema,
   /** Null when the product was unrated. */
   scoreAtLog: z.number().nullable(),
 });

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { parseDecimal } from '../parseDecimal';
+import { MAX_SERVINGS, MIN_SERVINGS, servingsSchema } from './diary';
+
+const RANGE_MESSAGE = `Enter a number from ${MIN_SERVINGS} to ${MAX_SERVINGS}`;
+
+export const servingsTextSchema = z
+  .string()
+  .refine(
+    text => servingsSchema.safeParse(parseDecimal(text)).success,
+    RANGE_MESSAGE,
+  )
+  .transform(parseDecimal)
+  .pipe(servingsSchema);
+
+/** Moves to the next quarter below one serving, and the next half above it. */
+export function stepServings(servings: number, direction: 1 | -1): number {
+  const isBelowOne = direction > 0 ? servings < 1 : servings <= 1;
+  const step = isBelowOne ? 0.25 : 0.5;
+  const round = direction > 0 ? Math.floor : Math.ceil;
+  const nextServings = (round(servings / step) + direction) * step;
+  return Math.min(Math.max(nextServings, MIN_SERVINGS), MAX_SERVINGS);
+}
+
+export function formatServings(servings: number): string {
+  return servings === 1 ? '1 serving' : `${servings} servings`;
+}
