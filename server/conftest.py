@@ -12,15 +12,17 @@ hypothesis_settings.load_profile("seeded")
 
 
 @pytest.fixture
-def create_api_client(db):
+def create_token(db):
+    """Returns a function that creates a user and returns its token."""
+    return lambda: (
+        Token.objects.create(user=User.objects.get_or_create_for_device(uuid.uuid4())).key
+    )
+
+
+@pytest.fixture
+def create_api_client(create_token):
     """Returns a function that creates a client signed in as a new user."""
-
-    def create():
-        user = User.objects.get_or_create_for_device(uuid.uuid4())
-        token = Token.objects.create(user=user)
-        return APIClient(headers={"Authorization": f"Bearer {token.key}"})
-
-    return create
+    return lambda: APIClient(headers={"Authorization": f"Bearer {create_token()}"})
 
 
 @pytest.fixture

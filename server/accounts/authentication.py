@@ -1,4 +1,4 @@
-from typing import cast
+from typing import Any, cast
 
 from rest_framework.authentication import TokenAuthentication
 from rest_framework.exceptions import AuthenticationFailed
@@ -9,6 +9,12 @@ from accounts.models import User
 
 class BearerTokenAuthentication(TokenAuthentication):
     keyword = "Bearer"
+
+    def authenticate_credentials(self, key: str) -> tuple[Any, Any]:
+        # PostgreSQL raises an error for a key that contains NUL.
+        if not key.isalnum():
+            raise AuthenticationFailed("Invalid token.")
+        return super().authenticate_credentials(key)
 
 
 def get_user(request: Request) -> User:

@@ -1,12 +1,11 @@
 import uuid
 from typing import Any
 
+from django.conf import settings
 from rest_framework.exceptions import ValidationError
 
 from accounts.models import User
 from catalogue.models import IngredientOverride
-
-MAX_OVERRIDES_PER_USER = 5000
 
 
 def save_override(user: User, product_id: uuid.UUID, values: dict[str, Any]) -> IngredientOverride:
@@ -18,8 +17,9 @@ def save_override(user: User, product_id: uuid.UUID, values: dict[str, Any]) -> 
     stored = overrides.filter(product_id=product_id).first()
     if stored and stored.edited_at > values["edited_at"]:
         return stored
-    if not stored and overrides.count() >= MAX_OVERRIDES_PER_USER:
-        raise ValidationError(f"a user can store at most {MAX_OVERRIDES_PER_USER} overrides")
+    override_limit = settings.MAX_OVERRIDES_PER_USER
+    if not stored and overrides.count() >= override_limit:
+        raise ValidationError(f"a user can store at most {override_limit} overrides")
     override = IngredientOverride(
         pk=stored.pk if stored else None, user=user, product_id=product_id, **values
     )

@@ -4,6 +4,8 @@ import logging
 from collections.abc import Iterator
 from typing import Any
 
+from django.conf import settings
+from django.core.exceptions import RequestDataTooBig
 from django.db import InterfaceError, OperationalError
 from django.http import HttpRequest, JsonResponse
 from rest_framework import exceptions, serializers, status
@@ -25,10 +27,18 @@ class DatabaseUnavailableError(exceptions.APIException):
     default_detail = "The database is unavailable. Retry the request."
 
 
+class RequestTooLargeError(exceptions.APIException):
+    status_code = status.HTTP_413_REQUEST_ENTITY_TOO_LARGE
+    default_code = "request_too_large"
+    default_detail = f"The body must have at most {settings.DATA_UPLOAD_MAX_MEMORY_SIZE} bytes."
+
+
 def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(exception, OperationalError | InterfaceError):
         logger.error("database request failed", exc_info=exception)
         exception = DatabaseUnavailableError()
+    elif isinstance(exception, RequestDataTooBig):
+        exception = RequestTooLargeError()
 
     response = exception_handler(exception, context)
     if response is None:

@@ -69,7 +69,7 @@ CSRF_COOKIE_SECURE = True
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["config.parsers.BoundedJsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "config.schema.ApiSchema",
     "DEFAULT_THROTTLE_CLASSES": ["accounts.throttling.DatabaseRateThrottle"],
@@ -111,6 +111,10 @@ STORAGES = {**global_settings.STORAGES, "catalogue_dumps": CATALOGUE_DUMP_STORAG
 CELERY_BROKER_URL = env.str("CELERY_BROKER_URL", default="redis://localhost:6379/0")
 CATALOGUE_REFRESH_DUMPS = env.list("CATALOGUE_REFRESH_DUMPS", default=[])
 CATALOGUE_REFRESH_SCHEDULE = env.str("CATALOGUE_REFRESH_SCHEDULE", default="0 3 * * sun")
+
+# The largest valid JSON body is an override of 20,000 characters, each escaped to 12 bytes.
+DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
+MAX_OVERRIDES_PER_USER = 5000
 
 SPECTACULAR_SETTINGS = {
     "TITLE": "Porelight API",

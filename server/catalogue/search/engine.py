@@ -5,9 +5,10 @@ from dataclasses import dataclass
 from catalogue.barcodes import normalize_barcode
 from catalogue.models import Product
 from catalogue.search.candidates import find_candidates
-from catalogue.search.matching import EQUIVALENT_QUALITY, ProductMatch
+from catalogue.search.duplicates import remove_duplicates
+from catalogue.search.matching import ProductMatch
 from catalogue.search.query import Term, add_corrections, create_terms
-from catalogue.search.ranking import diversify, rank_candidates
+from catalogue.search.ranking import calculate_coverage, is_brand_matched, rank_candidates
 from catalogue.search.text import split_words
 from catalogue.search.vocabulary import find_corrections
 
@@ -32,7 +33,7 @@ def search_products(query: str, category: str | None = None, offset: int = 0) ->
     if not words:
         return SearchPage([])
     matches, corrected_query = find_matches_with_correction(words, category)
-    product_ids = [match.candidate.id for match in diversify(matches)]
+    product_ids = [match.candidate.id for match in remove_duplicates(matches)]
 
     page_end = offset + PAGE_SIZE
     page_ids = product_ids[offset:page_end]
@@ -56,10 +57,10 @@ def find_matches_with_correction(
     if corrected_words == words:
         return matches, None
     corrected_matches = find_matches(create_terms(corrected_words), category)
-    if matches and is_whole_word_match(matches[0]):
-        # The rare spelling exists, so it may be what the user meant.
-        return matches + corrected_matches, None
-    return corrected_matches + matches, " ".join(corrected_words)
+    is_typo = not (matches and is_intended_spelling(matches[0]))
+    ordered_matches = corrected_matches + matches if is_typo else matches + corrected_matches
+    unique_matches = {match.candidate.id: match for match in ordered_matches}
+    return list(unique_matches.values()), " ".join(corrected_words) if is_typo else None
 
 
 def find_matches(terms: list[Term], category: str | None) -> list[ProductMatch]:
@@ -82,5 +83,7 @@ def correct_words(terms: list[Term], category: str | None, has_matches: bool) ->
     return words
 
 
-def is_whole_word_match(match: ProductMatch) -> bool:
-    return all(term_match.quality >= EQUIVALENT_QUALITY for term_match in match.term_matches)
+def is_intended_spelling(match: ProductMatch) -> bool:
+    """A rare spelling is no typo when the query is the product's whole name or whole brand."""
+    query_is_brand = is_brand_matched(match) and calculate_coverage(match) == 0
+    return query_is_brand or calculate_coverage(match) == 1

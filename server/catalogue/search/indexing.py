@@ -7,7 +7,8 @@ from catalogue.models import SEARCH_TIER_THRESHOLDS, Category, DataSource
 from catalogue.records import ProductRecord
 from catalogue.search.text import create_name_key, find_elided_words, split_words
 
-MAX_PREFIX_LENGTH = 12
+# Longer query words are looked up by their first characters and verified after the lookup.
+MAX_PREFIX_LENGTH = 8
 
 
 class SearchColumns(NamedTuple):

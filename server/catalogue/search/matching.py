@@ -1,9 +1,11 @@
 """Decides how well the words of one product satisfy the terms of a query."""
 
 from dataclasses import dataclass
+from functools import cached_property
 from itertools import combinations
 from typing import NamedTuple
 
+from catalogue.models import DataSource
 from catalogue.search.candidates import Candidate
 from catalogue.search.query import Term
 from catalogue.search.text import find_elided_words, split_words
@@ -37,6 +39,14 @@ class ProductMatch:
     type_words: list[str]
     # One per term, in query order.
     term_matches: list[TermMatch]
+
+    @property
+    def is_starter(self) -> bool:
+        return self.candidate.data_source == DataSource.STARTER
+
+    @cached_property
+    def matched_words(self) -> list[str]:
+        return [word for term_match in self.term_matches for word in term_match.words]
 
 
 def match_product(candidate: Candidate, terms: list[Term]) -> ProductMatch | None:

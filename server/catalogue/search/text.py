@@ -22,9 +22,9 @@ ELIDED_WORD_PATTERN = re.compile(r"\b[dlo]'([^\W_]+)")
 
 def fold_text(text: str) -> str:
     """Lower-cases `text` and removes its accents."""
+    if text.isascii():
+        return text.lower().replace("`", "'")
     lower_text = text.casefold().translate(CHARACTER_REPLACEMENTS)
-    if lower_text.isascii():
-        return lower_text
     decomposed_text = unicodedata.normalize("NFKD", lower_text).casefold()
     return "".join(
         character for character in decomposed_text if unicodedata.category(character)[0] != "M"
@@ -56,3 +56,8 @@ def find_filler_indexes(words: list[str]) -> set[int]:
         elif word in UNITS and index and (words[index - 1].isdigit() or index - 1 in indexes):
             indexes.update((index - 1, index))
     return indexes
+
+
+def remove_filler(words: list[str]) -> list[str]:
+    filler_indexes = find_filler_indexes(words)
+    return [word for index, word in enumerate(words) if index not in filler_indexes]

@@ -72,15 +72,13 @@ def find_best_split(word: str, counts: Counter[str]) -> list[str]:
 def find_corrections(words: list[str], has_matches: bool) -> dict[str, list[str]]:
     """Maps each word that may be a typo to catalogue words one edit away, most frequent first.
 
-    With `has_matches`, only words that a correction dominates are included. Without, unknown words
-    are; or every word when all are known, since a typo can produce a real word.
+    With `has_matches`, a correction must dominate its word.
     """
     suspects = [word for word in words if is_correctable(word)]
     frequencies = count_prefixes(suspects)
-    if has_matches:
+    # Without matches and without an unknown word, the typo has produced a real word: try them all.
+    if has_matches or not all(frequencies[word] for word in suspects):
         suspects = [word for word in suspects if frequencies[word] < DOMINANCE_RATIO]
-    else:
-        suspects = [word for word in suspects if not frequencies[word]] or suspects
     if not suspects:
         return {}
 

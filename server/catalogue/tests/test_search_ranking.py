@@ -1,0 +1,96 @@
+import pytest
+
+from catalogue.search.candidates import TIER_CANDIDATE_LIMIT
+from catalogue.search.duplicates import MAX_PRODUCTS_PER_NAME
+from catalogue.search.engine import search_products
+from catalogue.tests.factories import create_product, create_products
+
+pytestmark = pytest.mark.django_db
+
+
+def search_names(query):
+    return [product.name for product in search_products(query).products]
+
+
+def test_exact_name_precedes_any_number_of_popular_matches():
+    create_products(TIER_CANDIDATE_LIMIT + 1, "Apple pie", popularity=5000)
+    create_product("Apple", popularity=0)
+
+    assert search_names("apple")[0] == "Apple"
+
+
+def test_plural_counts_as_an_exact_name():
+    create_product("Egg noodles", popularity=100_000)
+    create_product("Eggs")
+
+    assert search_names("egg") == ["Eggs", "Egg noodles"]
+
+
+def test_bracketed_starter_name_counts_as_an_exact_name():
+    create_product("Skim milk", brand="Dale", popularity=3)
+    create_product("Skimmed milk (skim milk)", data_source="starter", product_type="milk")
+
+    assert search_names("skim milk")[0] == "Skimmed milk (skim milk)"
+
+
+def test_starter_product_precedes_a_branded_one_of_the_same_name():
+    create_product("Apple", brand="Orchard", popularity=100)
+    starter = create_product("Apple", data_source="starter")
+
+    assert search_products("apple").products[0] == starter
+
+
+def test_whole_word_precedes_a_prefix():
+    create_product("Smoked hamburger", popularity=50)
+    create_product("Smoked ham")
+
+    assert search_names("ham") == ["Smoked ham", "Smoked hamburger"]
+
+
+def test_popularity_orders_equally_relevant_products():
+    for name, popularity in [("Rye bread", 0), ("Oat bread", 500), ("Soda bread", 10)]:
+        create_product(name, popularity=popularity)
+
+    assert search_names("bread") == ["Oat bread", "Soda bread", "Rye bread"]
+
+
+def test_query_word_order_breaks_a_tie():
+    create_product("Organic milk chocolate")
+    create_product("Organic chocolate milk")
+
+    assert search_names("chocolate milk")[0] == "Organic chocolate milk"
+
+
+def test_product_of_the_named_type_precedes_a_mention():
+    create_product("Milk roll", product_type="bread", popularity=5)
+    create_product("Whole milk", product_type="milk")
+
+    assert search_names("milk") == ["Whole milk", "Milk roll"]
+
+
+def test_products_of_a_brand_precede_a_row_that_only_names_it():
+    create_product("Lumina")
+    create_product("Foaming cleanser", brand="Lumina")
+
+    assert search_names("lumina") == ["Foaming cleanser", "Lumina"]
+
+
+def test_other_sizes_of_a_product_are_dropped():
+    for name, popularity in [("Nut spread", 9), ("Nut Spread 400g", 0), ("NUT SPREAD 1 kg", 0)]:
+        create_product(name, brand="Hazel", popularity=popularity)
+
+    assert search_names("hazel spread") == ["Nut spread"]
+
+
+def test_copy_without_a_brand_is_dropped():
+    product = create_product("Nut spread", brand="Hazel", popularity=1)
+    create_product("Nut spread")
+
+    assert search_products("nut spread").products == [product]
+
+
+def test_one_name_does_not_fill_the_page():
+    create_products(25, "Milk")
+    create_product("Oat milk")
+
+    assert search_names("milk").index("Oat milk") == MAX_PRODUCTS_PER_NAME
