@@ -31,6 +31,6 @@ export function analyzeDiary(
   const suspectList =
     missingCheckCount === 0
       ? findSuspects(diary, range)
-      : { suspects: [], dailyFactors: [] };
+      : { suspects: [], routineFactors: [] };
   return { dayCount, range, missingCheckCount, ...suspectList };
 }

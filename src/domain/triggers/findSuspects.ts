@@ -1,5 +1,6 @@
 import type { LocalDate } from '../diary/localDate';
 import type { DiaryRange, DiaryReader } from './diaryRange';
+import { createObservations, getWindowMembership } from './exposureWindow';
 import { type Factor, getRecipeFactors } from './factors';
 import {
   MIN_EXPOSURE_COUNT,
@@ -24,8 +25,8 @@ export interface Suspect extends RankedTrigger {
 
 export interface SuspectList {
   suspects: Suspect[];
-  /** Flagged ingredients used so often that there is nothing to compare with. */
-  dailyFactors: Factor[];
+  /** Flagged factors used so often that no other days are left to compare. */
+  routineFactors: { factor: Factor; isDaily: boolean }[];
 }
 
 function isFlagged(factor: Factor): boolean {
@@ -61,11 +62,30 @@ function collectExposures(diary: DiaryReader, range: DiaryRange) {
 /** The latest Skin Check is ignored, as its day may not be fully logged yet. */
 function isUsedDaily(exposureDates: LocalDate[], range: DiaryRange): boolean {
   const checkedDays = range.skinChecks.slice(0, -1);
-  const minExposureCount = Math.max(MIN_EXPOSURE_COUNT, checkedDays.length);
   return (
     checkedDays.length >= MIN_EXPOSURE_COUNT &&
-    exposureDates.length >= minExposureCount &&
     checkedDays.every(({ date }) => exposureDates.includes(date))
+  );
+}
+
+/** A category is omitted when one of its ingredients is in the result. */
+function findRoutineFactors(exposures: FactorExposures[], range: DiaryRange) {
+  const observations = createObservations(range.skinChecks);
+  const routineFactors = exposures.flatMap(({ factor, exposureDates }) => {
+    const isDaily = isUsedDaily(exposureDates, range);
+    const isAlwaysInWindow =
+      Math.min(exposureDates.length, observations.length) >=
+        MIN_EXPOSURE_COUNT &&
+      getWindowMembership(observations, exposureDates).every(Boolean);
+    return isDaily || isAlwaysInWindow ? { factor, isDaily } : [];
+  });
+  const coveredCategories = routineFactors
+    .filter(({ factor }) => factor.kind !== 'category')
+    .map(({ factor }) => factor.flagCategory);
+  return routineFactors.filter(
+    ({ factor }) =>
+      factor.kind !== 'category' ||
+      !coveredCategories.includes(factor.flagCategory),
   );
 }
 
@@ -100,9 +120,9 @@ export function findSuspects(
   });
 
   const listedKeys = new Set(suspects.flatMap(suspect => suspect.keys));
-  const dailyFactors = flaggedExposures
-    .filter(({ key }) => !listedKeys.has(key))
-    .filter(({ exposureDates }) => isUsedDaily(exposureDates, range))
-    .map(({ factor }) => factor);
-  return { suspects, dailyFactors };
+  const routineFactors = findRoutineFactors(
+    flaggedExposures.filter(({ key }) => !listedKeys.has(key)),
+    range,
+  );
+  return { suspects, routineFactors };
 }

@@ -6,10 +6,10 @@ import {
   createObservations,
   type DatedSeverity,
   getWindowMembership,
+  hasEnoughChecks,
 } from './exposureWindow';
 
 export const MIN_EXPOSURE_COUNT = 3;
-export const MIN_GROUP_CHECK_COUNT = 3;
 const MEDIUM_CONFIDENCE_EXPOSURE_COUNT = 6;
 const HIGH_CONFIDENCE_EXPOSURE_COUNT = 12;
 /** Divided by the number of tested rows (Bonferroni correction). */
@@ -83,14 +83,12 @@ export function rankTriggers(
       if (!comparison) {
         return [];
       }
-      const { inside, outside, lift } = comparison;
       return {
         keys,
-        lift,
+        lift: comparison.lift,
         exposureCount: exposureDates.length,
         correlation: calculateCorrelation(membership),
-        isTested:
-          Math.min(inside.count, outside.count) >= MIN_GROUP_CHECK_COUNT,
+        isTested: hasEnoughChecks(comparison),
       };
     })
     .sort(
