@@ -20,7 +20,7 @@ interface ProductRowProps extends Pick<
 export function formatProductSubtitle(product: Product): string {
   const origin =
     product.dataSource === 'starter'
-      ? 'Typical'
+      ? 'Typical recipe'
       : product.source !== 'catalogue' && 'Added by you';
   return [
     product.brand ?? origin,

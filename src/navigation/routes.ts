@@ -26,6 +26,7 @@ export interface NewProductParams extends LogTarget {
   name?: string;
   brand?: string;
   category?: ProductCategory;
+  sugars_g?: number | null;
 }
 
 export type RootStackParams = {

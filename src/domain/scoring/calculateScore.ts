@@ -12,7 +12,7 @@ import type {
   ScoreResult,
 } from './types';
 
-const MAX_SCORE = 100;
+export const MAX_SCORE = 100;
 const MIN_STRONG_CLOGGER_RATING = 4;
 
 /** Each dictionary key is reported once, at its earliest position. */

@@ -3,7 +3,7 @@ import type { IngredientMatch } from '../ingredients/dictionaryTypes';
 import type { Flag, ProductCategory } from './types';
 
 const POINTS_PER_RATING = 3;
-const LAST_FULL_WEIGHT_POSITION = 5;
+export const LAST_FULL_WEIGHT_POSITION = 5;
 const MIN_CLOGGING_RATING = 3;
 
 function formatRatingReason(rating: number): string {
