@@ -27,6 +27,8 @@ export interface SheetPanelProps {
   title: string;
   onClose(): void;
   children: ReactNode;
+  /** Stays in view while `children` scrolls. */
+  footer?: ReactNode;
 }
 
 /**
@@ -37,9 +39,11 @@ export function SheetPanel({
   title,
   onClose,
   children,
+  footer,
 }: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, spacing.lg);
   const translateY = useSharedValue(useWindowDimensions().height / 2);
   useEffect(() => {
     translateY.set(withSpring(0, SPRING_CONFIG));
@@ -101,11 +105,14 @@ export function SheetPanel({
           style={styles.scroll}
           contentContainerStyle={[
             styles.content,
-            { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+            { paddingBottom: footer ? spacing.md : paddingBottom },
           ]}
         >
           {children}
         </ScrollView>
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+        ) : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -139,6 +146,13 @@ const useStyles = createThemedStyles(colors => ({
   },
   title: { flex: 1 },
   scroll: { flexGrow: 0 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   content: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
