@@ -1,4 +1,4 @@
-import type { Flag } from '../../domain/scoring/types';
+import type { Flag, ScoreResult } from '../../domain/scoring/types';
 
 const MIN_MAJOR_POINTS = 12;
 
@@ -35,4 +35,9 @@ export function describePointsCalculation(flag: Flag): string {
   return flag.isHalved
     ? `${weightText} ${positionText}, so there’s likely less of it and it counts half: ${formatCount(flag.points, 'point')}.`
     : `${weightText} ${positionText}, so it counts in full.`;
+}
+
+export function formatRecognizedCount(result: ScoreResult): string {
+  const totalText = formatCount(result.ingredients.length, 'ingredient');
+  return `${result.recognizedCount} of ${totalText} recognised`;
 }

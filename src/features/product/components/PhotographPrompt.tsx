@@ -1,0 +1,58 @@
+import Barcode from 'lucide-react-native/icons/barcode';
+import Camera from 'lucide-react-native/icons/camera';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../../components/ActionButton';
+import { IconTile } from '../../../components/IconTile';
+import { SurfaceCard } from '../../../components/SurfaceCard';
+import { ThemedText } from '../../../components/ThemedText';
+import { formatBarcode } from '../../../domain/barcodes/formatBarcode';
+import { spacing } from '../../../theme/dimensions';
+
+interface PhotographPromptProps {
+  /** A scanned barcode that the catalogue does not have. */
+  barcode?: string;
+  onPress(): void;
+}
+
+export function PhotographPrompt({
+  barcode,
+  onPress,
+}: PhotographPromptProps): ReactElement {
+  const button = (
+    <ActionButton
+      label="Photograph the ingredients"
+      variant={barcode ? 'primary' : 'secondary'}
+      icon={Camera}
+      onPress={onPress}
+    />
+  );
+  if (!barcode) {
+    return button;
+  }
+  return (
+    <SurfaceCard tone="accent" style={styles.card}>
+      <View style={styles.header}>
+        <IconTile icon={Barcode} tone="accent" />
+        <View style={styles.titles}>
+          <ThemedText role="heading" variant="section">
+            We don’t know this one yet
+          </ThemedText>
+          <ThemedText variant="secondary" color="mutedText" isNumeric>
+            Barcode {formatBarcode(barcode)}
+          </ThemedText>
+        </View>
+      </View>
+      <ThemedText variant="secondary">
+        Add it once, and the next scan of this barcode will open it.
+      </ThemedText>
+      {button}
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+});
