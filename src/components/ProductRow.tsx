@@ -11,7 +11,7 @@ import {
 
 interface ProductRowProps extends Pick<
   ListRowProps,
-  'titleContent' | 'onPress'
+  'titleContent' | 'subtitle' | 'onPress'
 > {
   product: Product;
 }
