@@ -1,10 +1,12 @@
 import { insightsScenarios } from './insightsScenarios';
 import { productScenarios } from './productScenarios';
+import { logScenarios } from './logScenarios';
 import type { Scenario } from './scenario';
 import { subscriptionScenarios } from './subscriptionScenarios';
 
 export const scenarios: Record<string, Scenario> = {
   ...subscriptionScenarios,
   ...productScenarios,
+  ...logScenarios,
   ...insightsScenarios,
 };

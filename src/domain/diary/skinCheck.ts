@@ -63,3 +63,7 @@ export function suggestCycleDay(
   }
   return null;
 }
+
+export function stepCycleDay(cycleDay: number, direction: 1 | -1): number {
+  return Math.min(Math.max(Math.round(cycleDay) + direction, 1), MAX_CYCLE_DAY);
+}

@@ -1,0 +1,69 @@
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ListRow } from '../../../components/ListRow';
+import { formatProductSubtitle } from '../../../components/ProductRow';
+import { formatScoreLabel } from '../../../components/scoreAppearance';
+import { ScoreChip } from '../../../components/ScoreChip';
+import { TouchTarget } from '../../../components/TouchTarget';
+import type { Product } from '../../../domain/products/product';
+import {
+  getDisplayScore,
+  scoreProduct,
+} from '../../../domain/products/scoreProduct';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { radii } from '../../../theme/dimensions';
+import { useTheme } from '../../../theme/useTheme';
+
+interface RecentProductRowProps {
+  product: Product;
+  isAdded: boolean;
+  onToggle(): void;
+}
+
+export function RecentProductRow({
+  product,
+  isAdded,
+  onToggle,
+}: RecentProductRowProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const result = scoreProduct(product);
+  const score = getDisplayScore(result);
+  const subtitle = formatProductSubtitle(product);
+  const Icon = isAdded ? Check : Plus;
+  return (
+    <TouchTarget
+      role="checkbox"
+      label={`${product.name}, ${subtitle}, ${formatScoreLabel(score)}`}
+      aria-checked={isAdded}
+      onPress={onToggle}
+    >
+      <ListRow
+        title={product.name}
+        subtitle={subtitle}
+        leading={
+          <View style={[styles.mark, isAdded && styles.addedMark]}>
+            <Icon size={18} color={isAdded ? colors.onAccent : colors.accent} />
+          </View>
+        }
+        trailing={
+          <ScoreChip
+            score={score}
+            hasStrongClogger={result.strongCloggerCount > 0}
+          />
+        }
+      />
+    </TouchTarget>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  mark: {
+    padding: 7,
+    borderRadius: radii.round,
+    backgroundColor: colors.accentTint,
+  },
+  addedMark: { backgroundColor: colors.accent },
+}));
