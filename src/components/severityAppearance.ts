@@ -1,4 +1,4 @@
-import { getSeverityLabel } from '../../domain/diary/severity';
+import { getSeverityLabel } from '../domain/diary/severity';
 import type { Tone } from '../theme/palette';
 
 /** A null `severity` is a missing Skin Check. */
