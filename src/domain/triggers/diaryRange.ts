@@ -59,3 +59,9 @@ export function countSkinChecks(diary: DiaryReader, maxCount: number): number {
   }
   return count;
 }
+
+export function findLatestUncheckedDate({
+  days,
+}: DiaryRange): LocalDate | undefined {
+  return days.filter(day => day.skinCheck.severity === null).pop()?.date;
+}

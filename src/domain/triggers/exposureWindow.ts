@@ -3,7 +3,7 @@ import type { LocalDate } from '../diary/localDate';
 /** An exposure's window is the days 1 to WINDOW_DAY_COUNT after it. */
 export const WINDOW_DAY_COUNT = 2;
 
-const MIN_GROUP_CHECK_COUNT = 3;
+export const MIN_GROUP_CHECK_COUNT = 3;
 const DAY_MS = 86_400_000;
 
 export interface DatedSeverity {

@@ -1,0 +1,16 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ThemedText } from '../../../components/ThemedText';
+import { spacing } from '../../../theme/dimensions';
+
+export function Footnote({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ThemedText variant="caption" color="mutedText" style={styles.footnote}>
+      {children}
+    </ThemedText>
+  );
+}
+
+const styles = StyleSheet.create({
+  footnote: { paddingHorizontal: spacing.sm, marginTop: -spacing.xxs },
+});

@@ -1,0 +1,57 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import type {
+  DiaryAnalysis,
+  RangeDayCount,
+} from '../../../domain/triggers/analyzeDiary';
+import { findPersonalTrigger } from '../../../domain/triggers/findPersonalTrigger';
+import type { Suspect } from '../../../domain/triggers/findSuspects';
+import { useDiaryAnalysis } from '../../../hooks/useDiaryAnalysis';
+import type { TabScreenProps } from '../../../navigation/routes';
+
+interface InsightsSelection {
+  analysis: DiaryAnalysis;
+  selectedSuspect: Suspect | undefined;
+  selectRange(dayCount: RangeDayCount): void;
+  selectSuspect(factorKey: string | null): void;
+}
+
+/**
+ * Holds the selected range and suspect. The route's triggerKey selects that
+ * suspect, in the range where it stands out.
+ */
+export function useInsightsSelection({
+  navigation,
+  route,
+}: TabScreenProps<'Insights'>): InsightsSelection {
+  const getAnalysis = useDiaryAnalysis();
+  const [dayCount, selectRange] = useState<RangeDayCount>(30);
+  const [factorKey, selectSuspect] = useState<string | null>(null);
+  const isFocused = useIsFocused();
+  const triggerKey = route.params?.triggerKey;
+
+  useEffect(() => {
+    // getAnalysis is current only while the screen is focused.
+    if (!triggerKey || !isFocused) {
+      return;
+    }
+    const trigger = findPersonalTrigger([triggerKey], getAnalysis);
+    if (trigger) {
+      selectRange(trigger.dayCount);
+      selectSuspect(triggerKey);
+    }
+    navigation.setParams({ triggerKey: undefined });
+  }, [getAnalysis, isFocused, navigation, triggerKey]);
+
+  // A sheet is a window of its own, which would cover the next screen.
+  useEffect(
+    () => navigation.addListener('blur', () => selectSuspect(null)),
+    [navigation],
+  );
+
+  const analysis = getAnalysis(dayCount);
+  const selectedSuspect = analysis.suspects.find(({ keys }) =>
+    keys.some(key => key === factorKey),
+  );
+  return { analysis, selectedSuspect, selectRange, selectSuspect };
+}
