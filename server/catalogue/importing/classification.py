@@ -2,7 +2,7 @@
 
 import re
 import tomllib
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import cache, lru_cache
 from pathlib import Path
@@ -10,7 +10,7 @@ from typing import NamedTuple
 
 from catalogue.importing.rows import DumpRow, InvalidRowError, SkipReason
 from catalogue.models import Category, DataSource
-from catalogue.search.text import fold_text, split_words
+from catalogue.search.text import split_words
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 MAX_KEYWORD_LENGTH = 5
@@ -50,6 +50,7 @@ class TypeRule:
 class KeywordMatch(NamedTuple):
     rule: TypeRule
     word_count: int
+    end_index: int
 
 
 UNKNOWN_FOOD = TypeRule(priority=-1, category=Category.FOOD)
@@ -60,21 +61,24 @@ UNKNOWN_SKINCARE = TypeRule(priority=-1, category=Category.SKINCARE)
 class RuleSet:
     by_source_category: dict[str, TypeRule]
     by_keyword: dict[Words, TypeRule]
+    # The last word of every keyword, which rejects most words with one lookup.
+    final_words: set[str]
 
     def match_source_categories(self, source_categories: Iterable[str]) -> TypeRule | None:
         rules = map(self.by_source_category.get, map(normalize_category, source_categories))
         return min(filter(None, rules), default=None)
 
-    def match_suffix(self, words: Words) -> KeywordMatch | None:
-        """Matches the longest keyword that ends `words`."""
-        for length in range(min(len(words), MAX_KEYWORD_LENGTH), 0, -1):
-            if rule := self.by_keyword.get(words[-length:]):
-                return KeywordMatch(rule, length)
-        return None
-
-    def match_all(self, words: Words) -> list[KeywordMatch]:
-        matches = (self.match_suffix(words[: index + 1]) for index in range(len(words)))
-        return [match for match in matches if match]
+    def match_keywords(self, words: Words) -> list[KeywordMatch]:
+        """Returns the longest keyword that ends at each word."""
+        matches = []
+        for end_index, word in enumerate(words, 1):
+            if word not in self.final_words:
+                continue
+            for start_index in range(max(end_index - MAX_KEYWORD_LENGTH, 0), end_index):
+                if rule := self.by_keyword.get(words[start_index:end_index]):
+                    matches.append(KeywordMatch(rule, end_index - start_index, end_index))
+                    break
+        return matches
 
 
 def classify_row(row: DumpRow) -> TypeRule:
@@ -89,7 +93,7 @@ def classify_row(row: DumpRow) -> TypeRule:
 def classify_skincare(name: str, source_categories: list[str]) -> TypeRule:
     """A keyword counts anywhere in the name, because cosmetic names have no fixed word order."""
     rule_set = load_rule_set("skincare_types.toml")
-    rules = [match.rule for match in rule_set.match_all(split_name(name))]
+    rules = [match.rule for match in rule_set.match_keywords(split_name(name))]
     if source_rule := rule_set.match_source_categories(source_categories):
         rules.append(source_rule)
     return min(rules, default=UNKNOWN_SKINCARE)
@@ -117,26 +121,34 @@ def is_refinement(match: KeywordMatch, source_rule: TypeRule) -> bool:
 
 
 def match_food_name(rule_set: RuleSet, name: str) -> KeywordMatch | None:
-    for match in rule_set.match_all(split_name(name)):
-        if match.rule.matches_anywhere:
-            return match
-    return next(filter(None, map(rule_set.match_suffix, find_head_phrases(name))), None)
-
-
-def find_head_phrases(name: str) -> Iterator[Words]:
-    """Yields each part of `name` up to its head noun: "milk chocolate" is not milk."""
+    """Matches the first head noun that is a keyword: "milk chocolate" is not milk."""
+    head_match = None
     for phrase in PHRASE_SEPARATOR_PATTERN.split(name):
-        words = list(split_name(phrase))
-        preposition_indexes = (index for index, word in enumerate(words) if word in PREPOSITIONS)
-        del words[next(preposition_indexes, len(words)) :]
-        while words and (words[-1] in TRAILING_WORDS or words[-1][0].isdigit()):
-            words.pop()
-        yield tuple(words)
+        words = split_name(phrase)
+        for match in rule_set.match_keywords(words):
+            if match.rule.matches_anywhere:
+                return match
+            if head_match is None and match.end_index == find_head_end(words):
+                head_match = match
+    return head_match
+
+
+def find_head_end(words: Words) -> int:
+    """Returns the index after the head noun of a phrase."""
+    index = next((index for index, word in enumerate(words) if word in PREPOSITIONS), len(words))
+    while index and (words[index - 1] in TRAILING_WORDS or words[index - 1][0].isdigit()):
+        index -= 1
+    return index
 
 
 def split_name(name: str) -> Words:
-    text = fold_text(name).replace("&", " and ")
-    return tuple(split_words(COMPOUND_BOUNDARY_PATTERN.sub(" ", text)))
+    words = split_words(name.replace("&", " and "))
+    return tuple(part for word in words for part in split_compound(word))
+
+
+@lru_cache(maxsize=20_000)
+def split_compound(word: str) -> list[str]:
+    return COMPOUND_BOUNDARY_PATTERN.split(word)
 
 
 def get_keyword_forms(keyword: str) -> list[Words]:
@@ -153,7 +165,7 @@ def normalize_category(source_category: str) -> str:
 @cache
 def load_rule_set(file_name: str) -> RuleSet:
     entries = tomllib.loads((DATA_DIRECTORY / file_name).read_text(encoding="utf-8"))["rules"]
-    rule_set = RuleSet(by_source_category={}, by_keyword={})
+    rule_set = RuleSet(by_source_category={}, by_keyword={}, final_words=set())
     for priority, entry in enumerate(entries):
         rule = TypeRule(
             priority=priority,
@@ -166,4 +178,5 @@ def load_rule_set(file_name: str) -> RuleSet:
             rule_set.by_source_category[normalize_category(source_category)] = rule
         for keyword in entry.get("keywords", ()):
             rule_set.by_keyword.update(dict.fromkeys(get_keyword_forms(keyword), rule))
+    rule_set.final_words.update(keyword[-1] for keyword in rule_set.by_keyword)
     return rule_set

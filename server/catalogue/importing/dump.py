@@ -30,6 +30,8 @@ class Dump:
                 yield cast(IO[bytes], gzip.GzipFile(fileobj=file) if is_compressed else file)
         except EOFError as error:
             raise self.create_truncation_error() from error
+        except IsADirectoryError as error:
+            raise DumpError(f"branded_food.csv is missing from directory {self.name}") from error
         except (OSError, zlib.error, csv.Error) as error:
             raise DumpError(f"cannot read {self.name}: {error}") from error
 

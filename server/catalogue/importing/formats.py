@@ -6,6 +6,8 @@ from collections.abc import Callable, Iterator
 from functools import partial
 from typing import NamedTuple
 
+from django.core.files.storage import Storage
+
 from catalogue.importing import open_facts, usda, usda_csv
 from catalogue.importing.dump import Dump, DumpError
 from catalogue.importing.rows import DumpRow, JsonObject
@@ -24,7 +26,7 @@ def create_reader(dump: Dump) -> DumpReader:
     if dump.name.lower().endswith(".zip"):
         raise DumpError(f"{dump.name} is a ZIP archive; extract it and import its content")
     if usda_csv.find_file(dump.storage, dump.name, usda_csv.PRODUCT_FILE_NAME):
-        return DumpReader(usda_csv.read_csv_documents(dump.storage, dump.name), usda.parse_document)
+        return create_usda_csv_reader(dump.storage, dump.name)
 
     with dump.open_text() as file:
         prefix = file.read(DETECTION_LENGTH).lstrip()
@@ -33,13 +35,17 @@ def create_reader(dump: Dump) -> DumpReader:
     if re.match(r'\{\s*"BrandedFoods"', prefix):
         return DumpReader(usda.read_json_documents(dump), usda.parse_document)
     if re.match(r'"?fdc_id\b', prefix):
-        documents = usda_csv.read_csv_documents(dump.storage, posixpath.dirname(dump.name))
-        return DumpReader(documents, usda.parse_document)
+        return create_usda_csv_reader(dump.storage, posixpath.dirname(dump.name))
 
     parse_document = partial(open_facts.parse_document, default_source=get_default_source(dump))
     if prefix.startswith("{"):
         return DumpReader(open_facts.read_jsonl_documents(dump), parse_document)
     return DumpReader(open_facts.read_csv_documents(dump), parse_document)
+
+
+def create_usda_csv_reader(storage: Storage, directory: str) -> DumpReader:
+    parse_document = partial(usda.parse_document, date_format=usda_csv.DATE_FORMAT)
+    return DumpReader(usda_csv.read_csv_documents(storage, directory), parse_document)
 
 
 def get_default_source(dump: Dump) -> DataSource:

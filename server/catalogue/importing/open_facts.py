@@ -21,12 +21,11 @@ from catalogue.importing.rows import (
 from catalogue.models import DataSource
 
 REQUIRED_COLUMNS = ("code", "product_name", "ingredients_text")
-NUTRIENT_NAMES = ("sugars", "carbohydrates", "carbohydrates-total", "fiber")
 USED_COLUMNS = {
     *REQUIRED_COLUMNS,
     *("brands", "brands_en", "brands_tags", "categories_tags", "countries_tags", "url"),
     *("serving_quantity", "last_modified_t", "unique_scans_n"),
-    *(f"{name}_100g" for name in NUTRIENT_NAMES),
+    *("sugars_100g", "carbohydrates_100g", "carbohydrates-total_100g", "fiber_100g"),
 }
 NORTH_AMERICAN_TAGS = {"en:united-states", "en:canada"}
 SOURCES_BY_PRODUCT_TYPE = {
@@ -115,7 +114,9 @@ def get_data_source(document: JsonObject, default_source: DataSource) -> DataSou
 def get_tags(document: JsonObject, key: str) -> list[str]:
     """Tags are comma-separated in the CSV export and a list in the JSONL export."""
     value = document.get(key)
-    tags = value if isinstance(value, list) else get_text(document, key).split(",")
+    tags = value.split(",") if isinstance(value, str) else value
+    if not tags or not isinstance(tags, list):
+        return []
     return [tag.strip() for tag in tags if isinstance(tag, str) and tag.strip()]
 
 
@@ -131,29 +132,30 @@ def get_brand(document: JsonObject) -> str:
 
 
 def get_nutrients(document: JsonObject) -> Nutrients:
-    amounts = {name: parse_number(find_nutrient(document, name)) for name in NUTRIENT_NAMES}
-    total = amounts["carbohydrates-total"]
+    amounts = get_nutrient_amounts(document)
+    total = parse_number(amounts.get("carbohydrates-total_100g"))
     countries = get_tags(document, "countries_tags")
     return Nutrients(
-        sugars=amounts["sugars"],
-        carbohydrate=amounts["carbohydrates"] if total is None else total,
+        sugars=parse_number(amounts.get("sugars_100g")),
+        carbohydrate=parse_number(amounts.get("carbohydrates_100g")) if total is None else total,
         is_fibre_included=total is not None or not NORTH_AMERICAN_TAGS.isdisjoint(countries),
-        fibre=amounts["fiber"],
+        fibre=parse_number(amounts.get("fiber_100g")),
     )
 
 
-def find_nutrient(document: JsonObject, name: str) -> object:
-    """Returns the labelled amount per 100 g or ml as sold, from whichever schema is present."""
+def get_nutrient_amounts(document: JsonObject) -> JsonObject:
+    """Returns the labelled amounts as sold, keyed like the CSV columns, from either schema."""
     nutrient_set = get_object(get_object(document, "nutrition"), "aggregated_set")
     if not nutrient_set:
-        return (get_object(document, "nutriments") or document).get(f"{name}_100g")
-    nutrient = get_object(get_object(nutrient_set, "nutrients"), name)
-    is_usable = (
-        nutrient_set.get("per") in ("100g", "100ml")
-        and nutrient_set.get("preparation") != "prepared"
-        and nutrient.get("source") != "estimate"
-    )
-    return nutrient.get("value") if is_usable else None
+        return get_object(document, "nutriments") or document
+    is_prepared = nutrient_set.get("preparation") == "prepared"
+    if is_prepared or nutrient_set.get("per") not in ("100g", "100ml"):
+        return {}
+    return {
+        f"{name}_100g": nutrient.get("value")
+        for name, nutrient in get_object(nutrient_set, "nutrients").items()
+        if isinstance(nutrient, dict) and nutrient.get("source") != "estimate"
+    }
 
 
 def parse_timestamp(value: object) -> datetime | None:

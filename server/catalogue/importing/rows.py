@@ -73,7 +73,7 @@ def get_text(document: JsonObject, *keys: str) -> str:
     """Returns the first value of `keys` that is non-blank text or an integer."""
     for key in keys:
         value = document.get(key)
-        if isinstance(value, str | int) and (text := str(value).strip()):
+        if value and isinstance(value, (str, int)) and (text := str(value).strip()):
             return text
     return ""
 

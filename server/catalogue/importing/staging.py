@@ -1,16 +1,13 @@
 """Holds a parsed dump on disk, so that a damaged file is detected before anything is written."""
 
-import pickle
 import sqlite3
 from collections.abc import Iterator
 from contextlib import closing
-from dataclasses import fields
-from operator import attrgetter
+from datetime import datetime
+
+import orjson
 
 from catalogue.records import ProductRecord
-
-FIELD_NAMES = [field.name for field in fields(ProductRecord)]
-get_field_values = attrgetter(*FIELD_NAMES)
 
 SELECT_LATEST_SQL = """
     SELECT is_discontinued, record FROM staged WHERE rowid IN (
@@ -35,7 +32,7 @@ class StagingTable:
         modified_at = record.source_modified_at and record.source_modified_at.timestamp()
         self.database.execute(
             "INSERT INTO staged VALUES (?, ?, ?, ?)",
-            (key, modified_at, is_discontinued, pickle.dumps(get_field_values(record))),
+            (key, modified_at, is_discontinued, orjson.dumps(record)),
         )
 
     def count_records(self) -> tuple[int, int]:
@@ -47,5 +44,7 @@ class StagingTable:
     def read_latest_records(self) -> Iterator[tuple[ProductRecord, bool]]:
         """Yields the latest record of each product and whether it is discontinued."""
         for is_discontinued, data in self.database.execute(SELECT_LATEST_SQL):
-            values = dict(zip(FIELD_NAMES, pickle.loads(data), strict=True))
+            values = orjson.loads(data)
+            if modified_at := values["source_modified_at"]:
+                values["source_modified_at"] = datetime.fromisoformat(modified_at)
             yield ProductRecord(**values), bool(is_discontinued)

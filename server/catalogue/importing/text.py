@@ -2,9 +2,11 @@
 
 import html
 import re
+import unicodedata
 
 # html.unescape alone also decodes entities without a semicolon, as in "sulfate&paraben".
 ENTITY_PATTERN = re.compile(r"&#?\w+;")
+HTML_TAG_PATTERN = re.compile(r"</?(?:b|i|em|strong|span)\b[^<>]*>")
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1f\x7f-\x9f]")
 SURROGATE_PATTERN = re.compile("[\ud800-\udfff]")
 WORD_PATTERN = re.compile(r"[^\W_]+(?:['’][^\W_]+)*")
@@ -17,9 +19,10 @@ def is_valid_unicode(text: str) -> bool:
 
 
 def clean_text(text: str) -> str:
-    """Decodes HTML entities and removes control characters. Line breaks separate ingredients."""
+    """Removes HTML and control characters, except line breaks, which separate ingredients."""
     decoded_text = ENTITY_PATTERN.sub(lambda match: html.unescape(match[0]), text)
-    return CONTROL_CHARACTER_PATTERN.sub(" ", decoded_text).strip()
+    plain_text = CONTROL_CHARACTER_PATTERN.sub(" ", HTML_TAG_PATTERN.sub("", decoded_text))
+    return unicodedata.normalize("NFC", plain_text).strip()
 
 
 def clean_line(text: str) -> str:

@@ -18,7 +18,7 @@ from catalogue.importing.rows import (
     get_text,
     parse_number,
 )
-from catalogue.importing.text import convert_to_title_case
+from catalogue.importing.text import clean_line, convert_to_title_case
 from catalogue.models import DataSource
 
 TOTAL_SUGARS_ID = "2000"
@@ -26,6 +26,7 @@ LEGACY_SUGARS_ID = "1063"
 CARBOHYDRATE_ID = "1005"
 FIBRE_ID = "1079"
 NUTRIENT_IDS = {TOTAL_SUGARS_ID, LEGACY_SUGARS_ID, CARBOHYDRATE_ID, FIBRE_ID}
+JSON_DATE_FORMAT = "%m/%d/%Y"
 SERVING_UNITS = {"g", "gm", "grm", "ml", "mlt"}
 COMPANY_SUFFIX_PATTERN = re.compile(
     r"[,\s]+(inc|llc|ltd|corp|corporation|l\.?p)\.?$", re.IGNORECASE
@@ -42,19 +43,19 @@ def read_json_documents(dump: Dump) -> Iterator[JsonObject | None]:
             raise DumpError(f"{dump.name} is truncated or is not valid JSON: {cause}") from error
 
 
-def parse_document(document: JsonObject) -> DumpRow:
+def parse_document(document: JsonObject, date_format: str = JSON_DATE_FORMAT) -> DumpRow:
     brand = COMPANY_SUFFIX_PATTERN.sub("", get_text(document, "brandName", "brandOwner"))
     has_serving = get_text(document, "servingSizeUnit").lower() in SERVING_UNITS
     return DumpRow(
         data_source=DataSource.USDA,
         code=get_text(document, "gtinUpc"),
-        name=remove_repeated_variant(get_text(document, "description")),
-        brand=convert_to_title_case(brand),
+        name=remove_repeated_variant(clean_line(get_text(document, "description"))),
+        brand=convert_to_title_case(clean_line(brand)),
         ingredients_text=get_text(document, "ingredients"),
         source_categories=[get_text(document, "brandedFoodCategory")],
         nutrients=get_nutrients(document),
         serving_quantity=parse_number(document.get("servingSize")) if has_serving else None,
-        modified_at=parse_date(get_text(document, "publicationDate")),
+        modified_at=parse_date(get_text(document, "publicationDate"), date_format),
         is_discontinued=bool(get_text(document, "discontinuedDate")),
     )
 
@@ -75,7 +76,7 @@ def get_nutrients(document: JsonObject) -> Nutrients:
     """Reads `foodNutrients`, which is per 100 g. `labelNutrients` is per serving."""
     entries = document.get("foodNutrients")
     amounts = {
-        get_text(get_object(entry, "nutrient"), "id"): entry.get("amount")
+        normalize_id(str(get_object(entry, "nutrient").get("id"))): entry.get("amount")
         for entry in (entries if isinstance(entries, list) else [])
         if isinstance(entry, dict)
     }
@@ -87,14 +88,14 @@ def get_nutrients(document: JsonObject) -> Nutrients:
     )
 
 
+def normalize_id(text: str) -> str:
+    """Data frame libraries save the integers of a column with empty cells as "2000.0"."""
+    return text.removesuffix(".0")
+
+
 @lru_cache(maxsize=1000)
-def parse_date(text: str) -> datetime | None:
-    """The JSON download has M/D/YYYY dates and the CSV set has ISO dates."""
-    if not text:
-        return None
+def parse_date(text: str, date_format: str) -> datetime | None:
     try:
-        return datetime.strptime(text, "%m/%d/%Y" if "/" in text else "%Y-%m-%d").replace(
-            tzinfo=UTC
-        )
+        return datetime.strptime(text, date_format).replace(tzinfo=UTC) if text else None
     except ValueError:
         raise InvalidRowError(SkipReason.INVALID_DATE) from None

@@ -11,9 +11,11 @@ from catalogue.importing.dump import Dump, DumpError
 from catalogue.importing.rows import JsonObject
 from catalogue.importing.staging import open_temporary_database
 from catalogue.importing.text import is_valid_unicode
-from catalogue.importing.usda import NUTRIENT_IDS
+from catalogue.importing.usda import NUTRIENT_IDS, normalize_id
 
 PRODUCT_FILE_NAME = "branded_food.csv"
+DATE_FORMAT = "%Y-%m-%d"
+ID_COLUMNS = {"fdc_id", "nutrient_id", "gtin_upc"}
 JSON_KEYS_BY_COLUMN = {
     "fdc_id": "fdcId",
     "gtin_upc": "gtinUpc",
@@ -91,13 +93,18 @@ def create_document(database: sqlite3.Connection, cells: list[str]) -> JsonObjec
 def read_columns(dump: Dump, columns: Sequence[str]) -> Iterator[list[str] | None]:
     """Yields the cells of `columns` for each row, or None for a malformed row."""
     with dump.open_text() as file:
-        reader = csv.reader(file, strict=True)
-        header = [cell.strip().lower() for cell in next(reader, [])]
+        header = [cell.strip().lower() for cell in next(csv.reader([file.readline()]))]
         dump.require_columns(header, columns, "a comma-separated UTF-8 USDA file")
-        indexes = [header.index(column) for column in columns]
+        converters = [
+            (header.index(column), normalize_id if column in ID_COLUMNS else str)
+            for column in columns
+        ]
         cells = header
-        for cells in filter(any, reader):
-            selected = [cells[index].strip() for index in indexes if len(cells) == len(header)]
-            yield selected if selected and is_valid_unicode("".join(selected)) else None
+        for cells in csv.reader((line for line in file if not line.isspace()), strict=True):
+            if len(cells) != len(header):
+                yield None
+                continue
+            selected = [convert(cells[index].strip()) for index, convert in converters]
+            yield selected if is_valid_unicode("".join(selected)) else None
         if len(cells) < len(header):
             raise dump.create_truncation_error()

@@ -35,7 +35,7 @@ def read_product_list(path: Path, data_source: str) -> list[ProductRecord]:
 def create_record(row: dict[str, str], data_source: str) -> ProductRecord:
     if None in row:
         raise ValueError("row has more cells than the header; quote cells that contain commas")
-    row = {column: value.strip() for column, value in row.items()}
+    row = {column: " ".join(value.split()) for column, value in row.items()}
     for column in REQUIRED_COLUMNS:
         if not row[column]:
             raise ValueError(f"{column} must not be empty")
