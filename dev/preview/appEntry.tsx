@@ -16,6 +16,10 @@ import {
   BrowserTimePicker,
   createBrowserStorage,
 } from './browserStandIns';
+import {
+  browserPhotoLibrary,
+  createSampleSelector,
+} from './camera/browserPhotos';
 import { conditionScenarios } from './conditionScenarios';
 import { simulateFontScale } from './simulateFontScale';
 
@@ -29,7 +33,10 @@ const billing = createFakeBilling(
 const conditions = createDeviceConditions();
 const dialogs = createFakeDialogs();
 const reminders = createFakeReminders(conditions);
-window.previewDevice = { billing, conditions, reminders };
+const { camera } = createFakeCamera(conditions);
+const pointCameraAt = createSampleSelector(camera);
+window.previewDevice = { billing, conditions, reminders, pointCameraAt };
+void pointCameraAt('Skincare label');
 
 const url = new URL(location.href);
 const scenarioNames = url.searchParams.get('scenario')?.split(',');
@@ -56,15 +63,16 @@ const dependencies: AppDependencies = {
   apiBaseUrl: `${location.origin}/api`,
   appVersion: version,
   billing,
+  camera,
   dialogs,
   fileSharing: browserFileSharing,
+  photoLibrary: browserPhotoLibrary,
   reminders,
   storage,
   systemLinks: browserSystemLinks,
   TimePicker: BrowserTimePicker,
   createDeviceId: () => crypto.randomUUID(),
   hideSplashScreen: () => {},
-  ...createFakeCamera(conditions),
   ...createFakeNetwork(conditions, request => fetch(request)),
 };
 

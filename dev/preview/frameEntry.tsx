@@ -2,6 +2,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { createRoot } from 'react-dom/client';
 import { billingActions } from '../devControls';
 import { scenarios } from '../scenarios/scenarios';
+import { type CameraSampleName, cameraSamples } from './camera/samples';
 import { conditionScenarios } from './conditionScenarios';
 import { ControlGroup } from './ControlGroup';
 
@@ -17,6 +18,10 @@ function PreviewFrame(): ReactElement {
   const getDevice = () => getAppWindow().previewDevice;
   const restartApp = () => getAppWindow().location.reload();
 
+  const cameraControls = Object.keys(cameraSamples).map(name => [
+    name,
+    () => getDevice().pointCameraAt(name as CameraSampleName),
+  ]);
   const billingControls = Object.entries(billingActions).map(
     ([label, applyAction]) => [
       label,
@@ -52,6 +57,10 @@ function PreviewFrame(): ReactElement {
               getAppWindow().location.assign('app.html?fontScale=2'),
             'Default text': () => getAppWindow().location.assign('app.html'),
           }}
+        />
+        <ControlGroup
+          title="Point the camera at"
+          actions={Object.fromEntries(cameraControls)}
         />
         <ControlGroup
           title="Billing"

@@ -1,16 +1,100 @@
-import type { AppDependencies } from '../../src/platform/dependencies';
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+} from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Camera, CameraPreviewProps } from '../../src/platform/camera';
+import type { Photo, PhotoLibrary } from '../../src/platform/photo';
 import type { DeviceConditionsStore } from './deviceConditions';
 
-export function createFakeCamera(
-  conditions: DeviceConditionsStore,
-): Pick<AppDependencies, 'camera' | 'photoLibrary'> {
+const FRAME_INTERVAL_MS = 100;
+
+/** What is in front of the lens. */
+export interface CameraScene {
+  imageUri?: string;
+  /** Detected in every frame. */
+  barcode?: string;
+  takePhoto(): Promise<Photo>;
+}
+
+export interface FakeCamera extends Camera {
+  /** Null stands for a camera that cannot take a photo. */
+  scene: StoreApi<CameraScene | null>;
+  /** The props of the running preview, or null while the camera is stopped. */
+  session: CameraPreviewProps | null;
+  focusPoint: { x: number; y: number } | null;
+}
+
+/** The photo library returns a photo of the camera's scene. */
+export function createFakeCamera(conditions: DeviceConditionsStore): {
+  camera: FakeCamera;
+  photoLibrary: PhotoLibrary;
+} {
   const getPermission = async () => conditions.getState().cameraPermission;
-  return {
-    camera: {
-      getPermission,
-      requestPermission: getPermission,
-      Preview: () => null,
+  const camera: FakeCamera = {
+    scene: createStore<CameraScene | null>(() => null),
+    session: null,
+    focusPoint: null,
+    getPermission,
+    async requestPermission() {
+      if (conditions.getState().cameraPermission === 'undetermined') {
+        conditions.setState({ cameraPermission: 'granted' });
+      }
+      return getPermission();
     },
-    photoLibrary: { pickPhoto: async () => null },
+    Preview: FakePreview,
   };
+
+  async function takePhoto(): Promise<Photo> {
+    const scene = camera.scene.getState();
+    if (!scene) {
+      throw new Error('camera.scene must be set before a photo is taken');
+    }
+    return scene.takePhoto();
+  }
+
+  function FakePreview(props: CameraPreviewProps): ReactElement | null {
+    const { ref, isActive, onBarcodeDetected } = props;
+    const { imageUri, barcode } = useStore(camera.scene) ?? {};
+    useImperativeHandle(ref, () => ({
+      takePhoto,
+      focusAt(point) {
+        camera.focusPoint = point;
+      },
+    }));
+
+    useEffect(() => {
+      if (!isActive) {
+        return undefined;
+      }
+      camera.session = props;
+      return () => {
+        camera.session = null;
+      };
+    });
+
+    const emitFrame = useEffectEvent(onBarcodeDetected);
+    useEffect(() => {
+      if (!isActive || !barcode) {
+        return undefined;
+      }
+      const timer = setInterval(() => emitFrame(barcode), FRAME_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [isActive, barcode]);
+
+    return imageUri ? (
+      <Image
+        aria-hidden
+        source={{ uri: imageUri }}
+        resizeMode="cover"
+        style={StyleSheet.absoluteFill}
+      />
+    ) : null;
+  }
+
+  return { camera, photoLibrary: { pickPhoto: takePhoto } };
 }

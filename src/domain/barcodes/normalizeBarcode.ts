@@ -1,3 +1,5 @@
+import { formatBarcode } from './formatBarcode';
+
 const GTIN_LENGTHS = [8, 12, 13, 14];
 const SHORT_CODE_LENGTH = 8;
 /** A GS1 Digital Link URL, in which the path segment after `01` is the GTIN. */
@@ -15,14 +17,10 @@ export function normalizeBarcode(value: string): string | null {
   if (!isGtin) {
     return null;
   }
-  const gtin = getInterpretations(shortenGtin(digits)).find(hasValidCheckDigit);
-  return gtin ? shortenGtin(gtin) : null;
-}
-
-function shortenGtin(gtin: string): string {
-  const digits = gtin.replace(/^0+/, '');
-  const length = GTIN_LENGTHS.find(candidate => candidate >= digits.length);
-  return digits.padStart(length ?? 0, '0');
+  const gtin = getInterpretations(formatBarcode(digits)).find(
+    hasValidCheckDigit,
+  );
+  return gtin ? formatBarcode(gtin) : null;
 }
 
 /** Eight digits are either UPC-E or EAN-8. The order equals the server's. */

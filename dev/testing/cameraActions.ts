@@ -1,0 +1,28 @@
+import { act } from '@testing-library/react-native';
+import { pressButton } from './renderApp';
+
+/** Reports `value` to the running camera in `frameCount` consecutive frames. */
+export async function showBarcode(camera, value, frameCount = 1) {
+  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
+    await act(async () => camera.session?.onBarcodeDetected(value));
+  }
+}
+
+/** Sets the photo that the camera and the photo library return next. */
+export async function preparePhoto(camera) {
+  const photo = {
+    previewUri: 'file:///label.jpg',
+    uploadPart: new Blob(['jpeg']),
+    discard: jest.fn(async () => {}),
+  };
+  await act(async () =>
+    camera.scene.setState({ takePhoto: async () => photo }, true),
+  );
+  return photo;
+}
+
+export async function takePhoto(camera) {
+  const photo = await preparePhoto(camera);
+  await pressButton('Take photo');
+  return photo;
+}

@@ -1,0 +1,150 @@
+import { act, screen } from '@testing-library/react-native';
+import { preparePhoto, takePhoto } from '../../../../dev/testing/cameraActions';
+import {
+  createErrorResponse,
+  createJsonResponse,
+  waitForAbort,
+} from '../../../../dev/testing/fakeServer';
+import {
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../../../dev/testing/renderApp';
+import { SLOW_READING_MS } from '../components/ReadingView';
+
+const LABEL_ROUTE = 'POST /labels/read';
+const respondWithCream = () =>
+  createJsonResponse({ ingredients: ['Aqua', 'Dimethicone', 'Parfum'] });
+
+async function renderReader(handler, conditions = {}) {
+  const app = await renderApp({
+    handlers: { [LABEL_ROUTE]: handler },
+    conditions,
+  });
+  return { ...app, camera: app.dependencies.camera };
+}
+
+describe('label reading', () => {
+  it('opens the result of a read label', async () => {
+    const { camera, readStores } = await renderReader(respondWithCream);
+
+    await takePhoto(camera);
+
+    expect(await screen.findByText('Scanned label')).toBeOnTheScreen();
+    expect(readStores().products.records.getAll()).toMatchObject([
+      { category: 'skincare', ingredients: ['Aqua', 'Dimethicone', 'Parfum'] },
+    ]);
+  });
+
+  it('discards the photo after reading it', async () => {
+    const { camera } = await renderReader(respondWithCream);
+    const photo = await takePhoto(camera);
+    await screen.findByText('Scanned label');
+    expect(photo.discard).toHaveBeenCalledTimes(1);
+  });
+
+  it('reads a gallery photo when the camera is denied', async () => {
+    const { camera } = await renderReader(respondWithCream, {
+      cameraPermission: 'denied',
+    });
+    await preparePhoto(camera);
+    await pressButton('Choose a photo');
+    expect(await screen.findByText('Scanned label')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Cancel is pressed', () => pressButton('Cancel')],
+    ['the user leaves the tab', () => openTab('Log')],
+  ])(
+    'aborts the upload and discards the photo when %s',
+    async (_title, cancel) => {
+      const { camera, server } = await renderReader(waitForAbort);
+      const photo = await takePhoto(camera);
+      await screen.findByText('Reading ingredients…');
+
+      await cancel();
+
+      expect(server.getRequests(LABEL_ROUTE)[0].signal.aborted).toBe(true);
+      expect(photo.discard).toHaveBeenCalledTimes(1);
+    },
+  );
+
+  it('discards a photo that arrives after the user leaves the tab', async () => {
+    const { camera, server } = await renderReader(respondWithCream);
+    const photo = await preparePhoto(camera);
+    let finishCapture;
+    await act(async () =>
+      camera.scene.setState({
+        takePhoto: () => new Promise(resolve => (finishCapture = resolve)),
+      }),
+    );
+    await pressButton('Take photo');
+    await openTab('Log');
+
+    await act(async () => finishCapture(photo));
+
+    expect(photo.discard).toHaveBeenCalledTimes(1);
+    expect(server.getRequests(LABEL_ROUTE)).toHaveLength(0);
+  });
+
+  it('says when reading is slow', async () => {
+    const { camera } = await renderReader(waitForAbort);
+    await takePhoto(camera);
+    await act(() => jest.advanceTimersByTimeAsync(SLOW_READING_MS));
+    expect(screen.getByText(/taking longer than usual/)).toBeOnTheScreen();
+  });
+
+  it('offers a retry after a timeout', async () => {
+    const { camera } = await renderReader(waitForAbort);
+    await takePhoto(camera);
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    expect(screen.getByText('That took too long')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
+  it('keeps the photo for a retry while offline', async () => {
+    const { camera, conditions } = await renderReader(respondWithCream, {
+      isOnline: false,
+    });
+    const photo = await takePhoto(camera);
+    await screen.findByText('No connection');
+    expect(photo.discard).not.toHaveBeenCalled();
+
+    await act(async () => conditions.setState({ isOnline: true }));
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Scanned label')).toBeOnTheScreen();
+  });
+
+  it('offers manual entry when the server refuses the photo', async () => {
+    const { camera } = await renderReader(() =>
+      createErrorResponse(400, 'invalid_photo'),
+    );
+    await takePhoto(camera);
+    await screen.findByText('We couldn’t use that scan');
+
+    await pressButton('Type ingredients');
+
+    expect(await screen.findByText('Add product')).toBeOnTheScreen();
+  });
+
+  it('offers the gallery in place of a retake when there is no camera', async () => {
+    const { camera } = await renderReader(
+      () => createErrorResponse(422, 'blurred'),
+      { cameraPermission: 'unavailable' },
+    );
+    await preparePhoto(camera);
+    await pressButton('Choose a photo');
+    expect(
+      await screen.findByRole('button', { name: 'Choose another photo' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('reports a camera that fails to take the photo', async () => {
+    await renderReader(respondWithCream);
+    await pressButton('Take photo');
+    expect(
+      await screen.findByText('Couldn’t take the photo'),
+    ).toBeOnTheScreen();
+  });
+});
