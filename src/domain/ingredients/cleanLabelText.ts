@@ -14,13 +14,17 @@ const NAMED_ENTITIES: Record<string, string> = {
 const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/<(?:br|\/p|\/li)\s?\/?>|\r\n?|[\u2028\u2029]/gi, '\n'],
   [/<\/?(?:b|em|i|li|p|span|strong|u|ul)(?: [^<>]{0,80})?>/gi, ''],
+  // A footnote that follows the last name without a separator.
+  [/ [*†]{1,3} ?(?=ingr[eé]dient|from |issu|(?:natural )?component)/gi, '. '],
   // Invisible characters, allergen markup, quotation marks and footnote marks.
   [/\u00ad\n|[\u00ad\u200b-\u200f\u2060\ufeff_"“”«»*†‡^°¹²³®™]/g, ''],
   [/[，、،]/g, ','],
   [/[\u2010-\u2015\u2212]/g, '-'],
-  [/[\t;•·●▪◦∙|]|\(and\)/gi, ','],
+  [/[\t;•·●⚫■▪◦∙|]|\(and\)/gi, ','],
   [/[^\S\n]{2,}|[^\S\n ]/g, ' '],
   [/ \n ?|\n /g, '\n'],
+  // Catalogue text often has a comma in place of the ampersand of "FD&C".
+  [/\b(f?d), c\b/gi, '$1&C'],
   // List markers: "- water", "2. glycerin".
   [/^(?:-(?=[ a-z])|\d{1,3}[.)] ) ?/gim, ''],
   // Line-break hyphens: "myris-\ntate" loses its hyphen, "PEG-\n100" keeps it.

@@ -13,14 +13,16 @@ export interface DictionaryEntry {
   /** Replaces `flag` in a drink. */
   drinkFlag?: FlagRule;
   benefit?: string;
+  /** Key of the entry with which this one shares a single deduction. */
+  countsAs?: string;
   /** Keys of the entries assumed when the label lists no sub-ingredients. */
   contains?: string[];
   /** Keys of the sub-ingredients that this entry's own points account for. */
   madeFrom?: string[];
   /** True for a class name ("vegetable oil") that its brackets specify. */
   isGeneric?: boolean;
-  /** True when the name also describes other things ("honey mushroom"). */
-  isDescriptive?: boolean;
+  /** True when a word before the name is a variety ("honey mushroom"). */
+  hasVarieties?: boolean;
 }
 
 /** What research shows about a group of entries. */

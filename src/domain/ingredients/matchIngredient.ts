@@ -2,17 +2,20 @@ import { balanceBrackets, hasBrackets, separateBrackets } from './brackets';
 import type { Vocabulary } from './dictionary';
 import type { IngredientMatch, MatchResult } from './dictionaryTypes';
 import { findEntry, findListedEntry } from './findEntry';
+import { LEADING_CONNECTIVE } from './labelPhrases';
 import { createResult, matchName, mergeResults } from './matchName';
 import { splitItems } from './splitItems';
 
 const QUANTITY = /\b\d{1,4}(?:[.,]\d{1,4})? ?(?:%|(?:m?g|mcg|ml|iu|ppm)\b)/gi;
-const LEADING_CONNECTIVE =
-  /^(?:(?:and\/or|and|or|with|contains?|containing|including)\b:? ?)+/i;
-/** A bracket that gives an origin or a purpose instead of sub-ingredients. */
+/** A bracket that gives an origin, a purpose or a denial instead of sub-ingredients. */
 const NOTE =
-  /^(?:(?:derived |sourced |not )?from|derived|for|to|as|an?|source|issue?s? d[eu]|aus)\b|\b(?:derived|derivative|based|source|origin)$|^[^a-z\u00c0-\uffff]*$/i;
+  /^(?:(?:derived |sourced |not )?from|derived|no|not|without|sans|for|to|as|an?|source|issue?s? d[eu]|aus)\b|\b(?:derived|derivative|based|source|origin)$|^[^a-z\u00c0-\uffff]*$/i;
 /** UK and EU labels name the allergen after a dairy ingredient: "butter (milk)". */
 const ALLERGEN_NOTE = /^(?:cow'?s'? )?(?:milk|lait|leche|milch)$/i;
+
+function hasFlaggedMatch(result: MatchResult): boolean {
+  return result.matches.some(({ entry }) => entry.flag);
+}
 
 /** Adds what a compound such as "milk chocolate" always contains. */
 function addImpliedMatches(result: MatchResult, vocabulary: Vocabulary) {
@@ -66,18 +69,21 @@ function matchVarieties(
 function matchInterruptedName(
   [before = '', after = '']: readonly string[],
   commonName: string,
+  head: MatchResult,
   vocabulary: Vocabulary,
 ): MatchResult | undefined {
   const entry =
     findEntry(`${before} ${after}`, vocabulary) ??
-    findListedEntry(`${commonName} ${after}`, vocabulary);
+    (hasFlaggedMatch(head)
+      ? undefined
+      : findListedEntry(`${commonName} ${after}`, vocabulary));
   return entry && createResult([entry], `${before} (${commonName}) ${after}`);
 }
 
 /** Drops whichever of a compound and its parts the other accounts for. */
 function combineCompound(head: MatchResult, parts: MatchResult): MatchResult {
   const coveredKeys = head.matches.flatMap(({ entry }) => entry.madeFrom ?? []);
-  const hasFlaggedPart = parts.matches.some(({ entry }) => entry.flag);
+  const hasFlaggedPart = hasFlaggedMatch(parts);
   return {
     matches: [
       ...head.matches.filter(
@@ -107,7 +113,8 @@ function matchCompound(
 
   const isSkincare = vocabulary.kind === 'skincare';
   const singleName = tailName
-    ? isSkincare && matchInterruptedName(outerTexts, firstPart, vocabulary)
+    ? isSkincare &&
+      matchInterruptedName(outerTexts, firstPart, head, vocabulary)
     : matchVarieties(headName, parts, vocabulary);
   if (singleName) {
     return addImpliedMatches(singleName, vocabulary);

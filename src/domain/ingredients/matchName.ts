@@ -12,7 +12,7 @@ import { splitNameWords } from './nameWords';
 import { measurePhrase, removePhrases } from './phraseSet';
 
 const CONJUNCTION =
-  /\s(?:and ?\/ ?or|and|or|with|in|plus|containing|contains|et|ou|und|y)\s|&\/or|[&+]/i;
+  /\s(?:and ?\/ ?or|and|or|with|in|plus|containing|contains|including|et ?\/ ?ou|et|ou|und|y)\s|&\/or|[&+]/i;
 const SYNONYM_SEPARATOR = /[/\\]|\s-\s/;
 /** The purpose or origin that may follow a name: "pectin as a thickener". */
 const TRAILING_NOTE =
@@ -31,12 +31,12 @@ export function createResult(
   };
 }
 
-/** Merges results; recognized when at least half of them are. */
+/** Merges results; recognized when most of them are. */
 export function mergeResults(results: readonly MatchResult[]): MatchResult {
   const recognizedCount = results.filter(result => result.isRecognized).length;
   return {
     matches: results.flatMap(result => result.matches),
-    isRecognized: recognizedCount > 0 && recognizedCount * 2 >= results.length,
+    isRecognized: recognizedCount * 2 > results.length,
   };
 }
 
@@ -57,12 +57,10 @@ function findSequenceEntries(words: readonly string[], vocabulary: Vocabulary) {
     }
     index += Math.max(name?.length ?? 0, formLength);
   }
-  // Before another name, such a word only describes it: "honey mushroom".
-  const lastName = names[names.length - 1];
+  const isVariety = (name: ListedName, nameIndex: number) =>
+    name.length === 1 && names[nameIndex + 1]?.entry.hasVarieties;
   return names
-    .filter(
-      name => name === lastName || name.length > 1 || !name.entry.isDescriptive,
-    )
+    .filter((name, nameIndex) => !isVariety(name, nameIndex))
     .map(name => name.entry);
 }
 
@@ -84,6 +82,12 @@ function matchCoordinatedNames(texts: string[], vocabulary: Vocabulary) {
   );
 }
 
+/** Matches several names of one ingredient, of which one known is enough. */
+function matchSynonyms(texts: string[], vocabulary: Vocabulary): MatchResult {
+  const { matches } = matchCoordinatedNames(texts, vocabulary);
+  return { matches, isRecognized: matches.length > 0 };
+}
+
 /** Matches a name without brackets. Every step accounts for the whole name. */
 export function matchName(name: string, vocabulary: Vocabulary): MatchResult {
   if (name.length > MAX_NAME_LENGTH) {
@@ -91,7 +95,7 @@ export function matchName(name: string, vocabulary: Vocabulary): MatchResult {
   }
   // A colon follows a role or a component: "emulsifier: lecithin".
   if (name.includes(':')) {
-    return matchCoordinatedNames(name.split(':'), vocabulary);
+    return matchSynonyms(name.split(':'), vocabulary);
   }
   const allWords = splitNameWords(name);
   const entry = findEntryByWords(allWords, vocabulary);
@@ -105,7 +109,7 @@ export function matchName(name: string, vocabulary: Vocabulary): MatchResult {
     return matchCoordinatedNames(name.split(CONJUNCTION), vocabulary);
   }
   const synonyms = SYNONYM_SEPARATOR.test(name)
-    ? matchCoordinatedNames(name.split(SYNONYM_SEPARATOR), vocabulary)
+    ? matchSynonyms(name.split(SYNONYM_SEPARATOR), vocabulary)
     : NO_MATCH;
   if (synonyms.isRecognized || allWords.length > MAX_NAME_WORD_COUNT) {
     return synonyms;
@@ -117,5 +121,5 @@ export function matchName(name: string, vocabulary: Vocabulary): MatchResult {
   }
   const { fallbackPatterns } = vocabulary;
   const fallbackEntry = lookUpPattern(words, fallbackPatterns, vocabulary);
-  return fallbackEntry ? createResult([fallbackEntry], name) : synonyms;
+  return fallbackEntry ? createResult([fallbackEntry], name) : NO_MATCH;
 }

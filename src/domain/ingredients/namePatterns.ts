@@ -14,7 +14,7 @@ export type PatternIndex = ReadonlyMap<string, readonly NamePattern[]>;
 const MAX_WILDCARD_WORD_COUNT = 6;
 // A wildcard never spans these, so a pair, a sentence or a denial is not a name.
 const FUNCTION_WORD =
-  'and|or|with|in|et|und|no|not|non|without|free|sans?|ohne|sin|instead|than|the|is|are|for|to|our|your?|use|after|like';
+  'and|or|with|in|from|et|und|no|not|non|without|free|sans?|ohne|sin|instead|than|the|is|are|for|to|our|your?|use|after|like';
 const WILDCARD = `(?:(?!(?:${FUNCTION_WORD}) )[^ ]+ ){0,${MAX_WILDCARD_WORD_COUNT}}`;
 
 function isLiteral(token: string): boolean {

@@ -11,6 +11,7 @@ const SPELLING_VARIANTS: Record<string, string> = {
   leaves: 'leaf',
   soya: 'soy',
   sulph: 'sulf',
+  ysed: 'yzed',
   yoghourt: 'yogurt',
   yoghurt: 'yogurt',
   yogourt: 'yogurt',

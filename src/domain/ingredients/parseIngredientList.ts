@@ -1,5 +1,6 @@
 import { balanceBrackets } from './brackets';
 import { cleanLabelText } from './cleanLabelText';
+import { joinBrokenNames } from './joinBrokenNames';
 import { LEAD_IN, STATEMENT_SENTENCE } from './labelPhrases';
 import { removeStatements } from './removeStatements';
 import { resolveSeparators } from './resolveSeparators';
@@ -22,8 +23,9 @@ function splitSection(section: string): string[] {
  * order. Sub-ingredients stay in round brackets. Runs in linear time.
  */
 export function parseIngredientList(text: string): string[] {
-  return splitSections(balanceBrackets(cleanLabelText(text)))
+  const rows = splitSections(balanceBrackets(cleanLabelText(text)))
     .flatMap(splitSection)
     .flatMap(splitRunOnRow)
     .flatMap(item => tidyRow(item) ?? []);
+  return joinBrokenNames(rows);
 }

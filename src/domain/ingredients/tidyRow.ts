@@ -1,6 +1,6 @@
+import { LEADING_CONNECTIVE } from './labelPhrases';
+
 const EDGE_CHARACTERS = ' .,:-+/\\=<>!?&#~';
-const LEADING_CONNECTIVE =
-  /^(?:(?:and\/or|and|or|with|plus|et|contains?|containing|including)\b:? ?)+/i;
 const FORMULA_CODE =
   /^\d{5,}[\d ]{0,12}(?= [a-z])|\b(?:code )?f\.? ?i\.? ?l\b[^a-z]{0,5}[a-z]{0,2} ?\d{4,}[\d/ ]{0,6}/gi;
 const EMPTY_BRACKETS = / ?\([ ,.:+/-]{0,12}\)/g;
@@ -13,9 +13,12 @@ const NON_INGREDIENT = new RegExp(
     '(?:no|not|sans|ohne|sin) (?!(?:salt|sugar)[ -]added .)[^()]*',
     '(?:(?:100% |certified |all )?(?:organic(?:ally grown)?|natural|fair ?trade|vegan|vegetarian|non[ -]gmo|rainforest alliance) ?){1,3}(?:certified)? ?(?:ingredients?)?',
     '(?:an? )?ingr[eé]dients?(?: (?:not|from|issus?|de|certifi|d.origine|of)[^()]*)?',
-    '(?:from|issus? de l.)(?:organic|agriculture)[^()]*',
-    'adds an? [^()]*|(?:milk|cocoa) solids:? ?[\\d.]+ ?% min[^()]*',
-    'unknown|none|n/a|undefined|key|purpose|drug facts',
+    '(?:(?:derived )?from|issus? de|du total|(?:natural(?:ly occurring)? )?(?:component|constituent)s? of|naturally (?:occurring|found) in)\\b[^()]*',
+    '(?:adds an?|of which|total sugars?|this|we|our) [^()]*',
+    '(?:milk|cocoa) solids:? ?[\\d.]+ ?% min[^()]*|min[a-z.]* [\\d.% ]*(?:milk|cocoa)[^()]*',
+    '[^()]{0,30}\\btested\\b[^()]*',
+    'drug facts|sunscreen|skin protectant|acne (?:treatment|medication)|anti-?(?:itch|cavity|perspirant|dandruff|septic)',
+    'unknown|none|n/a|undefined|key',
   ].join('|')})$`,
   'i',
 );
@@ -43,6 +46,7 @@ export function tidyRow(item: string): string | null {
   const row = trimEdges(
     trimEdges(item.replace(FORMULA_CODE, ''))
       .replace(LEADING_CONNECTIVE, '')
+      .replace(/ (?:and|or)$/i, '')
       .replace(EMPTY_BRACKETS, '')
       .replace(/[ ,]{2,}/g, gap => (gap.includes(',') ? ', ' : ' '))
       .replace(/\(,? ?/g, '(')

@@ -26,11 +26,11 @@ function analyzeIngredients({ category, ingredients }: ScoreInput) {
     const { matches, isRecognized } = matchIngredient(text, vocabulary);
     const flags: Flag[] = [];
     for (const match of matches) {
-      const { key, name, benefit } = match.entry;
-      if (reportedKeys.has(key)) {
+      const { key, name, benefit, countsAs = key } = match.entry;
+      if (reportedKeys.has(countsAs)) {
         continue;
       }
-      reportedKeys.add(key);
+      reportedKeys.add(countsAs);
       const flag = createIngredientFlag(match, position, category);
       if (flag) {
         flags.push(flag);
