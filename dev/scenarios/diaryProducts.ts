@@ -73,12 +73,17 @@ export const diaryDrafts = {
     'drink',
     'Skim milk, whey protein concentrate, sugar, cocoa, glucose syrup, coffee',
   ),
-  latte: createDraft('Large latte', null, 'drink', 'Whole milk, coffee'),
+  latte: createDraft(
+    'Caramel latte',
+    null,
+    'drink',
+    'Whole milk, coffee, sugar, golden syrup',
+  ),
   iceCream: createDraft(
     'Vanilla Bean Ice Cream',
     'Aldermoor',
     'food',
-    'Cream, sugar, egg yolk, vanilla extract',
+    'Cream, condensed milk, sugar, egg yolk, vanilla extract',
     21,
   ),
   cola: createDraft(

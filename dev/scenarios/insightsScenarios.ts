@@ -43,10 +43,10 @@ type DayRow = [
 
 /** Oldest first. Skin flares after dairy, and a little under stress. */
 const MONTH_ROWS: DayRow[] = [
-  [2, ['oats', 'soup', 'salmon']],
-  [1, ['eggs', 'salad', 'noodles', 'chocolate']],
-  [1, ['oats', 'shake', 'salmon', 'balm']],
-  [3, ['flakes', 'soup', 'noodles']],
+  [3, ['oats', 'soup', 'salmon']],
+  [2, ['eggs', 'salad', 'noodles', 'chocolate']],
+  [2, ['oats', 'shake', 'salmon', 'balm']],
+  [4, ['flakes', 'soup', 'noodles']],
   [3, ['oats', 'salad', 'salmon'], [POOR_SLEEP_TAG]],
   [2, ['eggs', 'soup', 'cola', 'noodles']],
   [1, ['oats', 'salad', 'salmon']],
@@ -71,7 +71,7 @@ const MONTH_ROWS: DayRow[] = [
   [4, ['oats', 'salad', 'salmon'], [POOR_SLEEP_TAG]],
   [3, ['oats', 'soup', 'noodles']],
   [2, ['eggs', 'salad', 'salmon']],
-  [1, ['oats', 'soup', 'noodles']],
+  [2, ['oats', 'soup', 'noodles']],
   [2, ['oats', 'shake']],
 ];
 

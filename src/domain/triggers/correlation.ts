@@ -7,31 +7,24 @@ const DAILY_AUTOCORRELATION = 0.6;
 const MIN_SUM_OF_SQUARES = 1e-9;
 
 function calculateDotProduct(first: number[], second: number[]): number {
-  let total = 0;
-  for (let index = 0; index < first.length; index++) {
-    total += first[index]! * second[index]!;
-  }
-  return total;
+  return first.reduce(
+    (total, value, index) => total + value * second[index]!,
+    0,
+  );
 }
 
 /**
- * Returns the Prais-Winsten filter for unevenly spaced `observations`. It
- * removes from each value what the previous value predicts.
+ * Returns the Prais-Winsten weights of unevenly spaced `observations`. A value
+ * is whitened to `own * value - previous * previousValue`, which removes what
+ * the previous value predicts.
  */
-function createWhiteningFilter(observations: readonly Observation[]) {
-  const coefficients = observations.map(({ dayNumber }, index) => {
-    const previous = observations[index - 1];
-    return previous
-      ? DAILY_AUTOCORRELATION ** (dayNumber - previous.dayNumber)
-      : 0;
+function calculateWhiteningWeights(observations: readonly Observation[]) {
+  return observations.map(({ dayNumber }, index) => {
+    const gap = dayNumber - (observations[index - 1]?.dayNumber ?? -Infinity);
+    const coefficient = DAILY_AUTOCORRELATION ** gap;
+    const scale = Math.sqrt(1 - coefficient ** 2);
+    return { own: 1 / scale, previous: coefficient / scale };
   });
-  const scales = coefficients.map(value => Math.sqrt(1 - value ** 2));
-  return (values: readonly number[]) =>
-    values.map(
-      (value, index) =>
-        (value - coefficients[index]! * (values[index - 1] ?? 0)) /
-        scales[index]!,
-    );
 }
 
 /**
@@ -42,28 +35,44 @@ function createWhiteningFilter(observations: readonly Observation[]) {
 export function createCorrelator(
   observations: readonly Observation[],
 ): (membership: readonly boolean[]) => number {
-  const whiten = createWhiteningFilter(observations);
-  const intercept = whiten(observations.map(() => 1));
+  const weights = calculateWhiteningWeights(observations);
+  const intercept = weights.map(({ own, previous }) => own - previous);
   const interceptSquares = calculateDotProduct(intercept, intercept);
 
-  function calculateResiduals(values: readonly number[]): number[] {
-    const whitened = whiten(values);
-    const slope = calculateDotProduct(whitened, intercept) / interceptSquares;
-    return whitened.map((value, index) => value - slope * intercept[index]!);
-  }
-
-  const severities = calculateResiduals(
-    observations.map(({ severity }) => severity),
+  const severities = weights.map(
+    ({ own, previous }, index) =>
+      own * observations[index]!.severity -
+      previous * (observations[index - 1]?.severity ?? 0),
   );
-  const severitySquares = calculateDotProduct(severities, severities);
+  const baseline =
+    calculateDotProduct(severities, intercept) / interceptSquares;
+  const residuals = severities.map(
+    (value, index) => value - baseline * intercept[index]!,
+  );
+  const residualSquares = calculateDotProduct(residuals, residuals);
 
+  // Runs once per candidate, so it whitens and sums in one pass. `residuals` is
+  // orthogonal to the intercept, so only the sum of squares needs projecting.
   return membership => {
-    const indicator = calculateResiduals(membership.map(Number));
-    const indicatorSquares = calculateDotProduct(indicator, indicator);
-    return Math.min(severitySquares, indicatorSquares) < MIN_SUM_OF_SQUARES
+    let squares = 0;
+    let interceptProduct = 0;
+    let residualProduct = 0;
+    let wasMember = false;
+    for (let index = 0; index < weights.length; index++) {
+      const isMember = membership[index]!;
+      if (isMember || wasMember) {
+        const { own, previous } = weights[index]!;
+        const value = (isMember ? own : 0) - (wasMember ? previous : 0);
+        squares += value * value;
+        interceptProduct += value * intercept[index]!;
+        residualProduct += value * residuals[index]!;
+      }
+      wasMember = isMember;
+    }
+    const indicatorSquares = squares - interceptProduct ** 2 / interceptSquares;
+    return Math.min(residualSquares, indicatorSquares) < MIN_SUM_OF_SQUARES
       ? 0
-      : calculateDotProduct(severities, indicator) /
-          Math.sqrt(severitySquares * indicatorSquares);
+      : residualProduct / Math.sqrt(residualSquares * indicatorSquares);
   };
 }
 

@@ -3,9 +3,9 @@ import type { DiaryRange, DiaryReader } from './diaryRange';
 import {
   compareSeverity,
   createObservations,
-  getWindowMembership,
+  createWindowMatcher,
   type SeverityComparison,
-  WINDOW_DAY_COUNT,
+  WINDOW_OFFSETS,
 } from './exposureWindow';
 import { getRecipeFactors } from './factors';
 import type { Suspect } from './findSuspects';
@@ -72,7 +72,7 @@ export function describeSuspect(
   { factor, exposureDates }: Suspect,
 ): SuspectDetails {
   const observations = createObservations(range.skinChecks);
-  const membership = getWindowMembership(observations, exposureDates);
+  const membership = createWindowMatcher(observations)(exposureDates);
   const comparison = compareSeverity(observations, membership);
   if (!comparison) {
     throw new Error(`suspect "${factor.key}" has no lift in range`);
@@ -82,9 +82,8 @@ export function describeSuspect(
   );
   const exposures = exposureDates.map(date => ({
     date,
-    followingSeverities: Array.from(
-      { length: WINDOW_DAY_COUNT },
-      (_, index) => severitiesByDate.get(addLocalDays(date, index + 1)) ?? null,
+    followingSeverities: WINDOW_OFFSETS.map(
+      offset => severitiesByDate.get(addLocalDays(date, offset)) ?? null,
     ),
   }));
   return {

@@ -1,7 +1,8 @@
 import type { LocalDate } from '../diary/localDate';
 
-/** An exposure's window is the days 1 to WINDOW_DAY_COUNT after it. */
-export const WINDOW_DAY_COUNT = 2;
+/** An exposure's window is the days that follow it by these offsets. */
+export const WINDOW_OFFSETS: readonly number[] = [1, 2];
+export const WINDOW_DAY_COUNT = WINDOW_OFFSETS.length;
 
 export const MIN_GROUP_CHECK_COUNT = 3;
 const DAY_MS = 86_400_000;
@@ -43,19 +44,37 @@ export function createObservations(
     .sort((first, second) => first.dayNumber - second.dayNumber);
 }
 
-/** Returns, per observation, whether it is in the window of an exposure. */
-export function getWindowMembership(
+/**
+ * Returns a function that tells, per observation, whether it is in the window
+ * of one of `exposureDates`.
+ */
+export function createWindowMatcher(
   observations: readonly Observation[],
-  exposureDates: readonly LocalDate[],
-): boolean[] {
-  const windowDayNumbers = new Set<number>();
-  for (const date of exposureDates) {
+): (exposureDates: readonly LocalDate[]) => boolean[] {
+  const indexesByDayNumber = new Map(
+    observations.map(({ dayNumber }, index) => [dayNumber, index]),
+  );
+  // Hundreds of candidates share the same few dates.
+  const windowsByDate = new Map<LocalDate, number[]>();
+
+  function findWindowIndexes(date: LocalDate): number[] {
     const dayNumber = getDayNumber(date);
-    for (let offset = 1; offset <= WINDOW_DAY_COUNT; offset++) {
-      windowDayNumbers.add(dayNumber + offset);
-    }
+    const indexes = WINDOW_OFFSETS.flatMap(
+      offset => indexesByDayNumber.get(dayNumber + offset) ?? [],
+    );
+    windowsByDate.set(date, indexes);
+    return indexes;
   }
-  return observations.map(({ dayNumber }) => windowDayNumbers.has(dayNumber));
+
+  return exposureDates => {
+    const membership = new Array<boolean>(observations.length).fill(false);
+    for (const date of exposureDates) {
+      for (const index of windowsByDate.get(date) ?? findWindowIndexes(date)) {
+        membership[index] = true;
+      }
+    }
+    return membership;
+  };
 }
 
 /** Returns null when either side of `membership` has no observation. */
@@ -66,14 +85,15 @@ export function compareSeverity(
   let insideCount = 0;
   let insideTotal = 0;
   let outsideTotal = 0;
-  observations.forEach(({ severity }, index) => {
+  for (let index = 0; index < observations.length; index++) {
+    const { severity } = observations[index]!;
     if (membership[index]) {
       insideCount++;
       insideTotal += severity;
     } else {
       outsideTotal += severity;
     }
-  });
+  }
   const outsideCount = observations.length - insideCount;
   if (insideCount === 0 || outsideCount === 0) {
     return null;

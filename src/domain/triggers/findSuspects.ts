@@ -1,6 +1,6 @@
 import type { LocalDate } from '../diary/localDate';
 import type { DiaryRange, DiaryReader } from './diaryRange';
-import { createObservations, getWindowMembership } from './exposureWindow';
+import { createObservations, createWindowMatcher } from './exposureWindow';
 import { type Factor, getRecipeFactors } from './factors';
 import {
   MIN_EXPOSURE_COUNT,
@@ -35,25 +35,41 @@ function isFlagged(factor: Factor): boolean {
 
 function collectExposures(diary: DiaryReader, range: DiaryRange) {
   const exposuresByKey = new Map<string, FactorExposures>();
+  const exposuresByRecipeId = new Map<string, FactorExposures[]>();
+
+  function registerFactor(factor: Factor): FactorExposures {
+    const { key } = factor;
+    const exposures = exposuresByKey.get(key) ?? {
+      key,
+      factor,
+      exposureDates: [],
+    };
+    // An ingredient can be flagged in drinks and not in food.
+    if (isFlagged(factor)) {
+      exposures.factor = factor;
+    }
+    exposuresByKey.set(key, exposures);
+    return exposures;
+  }
+
+  function registerRecipe(recipeId: string): FactorExposures[] {
+    const recipe = diary.recipes.get(recipeId);
+    const exposures = recipe
+      ? getRecipeFactors(recipe).map(registerFactor)
+      : [];
+    exposuresByRecipeId.set(recipeId, exposures);
+    return exposures;
+  }
+
   for (const { date, entries } of range.exposureDays) {
-    for (const recipeId of new Set(entries.map(entry => entry.recipeId))) {
-      const recipe = diary.recipes.get(recipeId);
-      for (const factor of recipe ? getRecipeFactors(recipe) : []) {
-        const { key } = factor;
-        const exposures = exposuresByKey.get(key);
-        if (!exposures) {
-          exposuresByKey.set(key, { key, factor, exposureDates: [date] });
-          continue;
-        }
-        const { exposureDates } = exposures;
-        if (exposureDates[exposureDates.length - 1] !== date) {
-          exposureDates.push(date);
-        }
-        // An ingredient can be flagged in drinks and not in food.
-        if (factor.flagCategory !== null) {
-          exposures.factor = factor;
-        }
-      }
+    const dayExposures = new Set(
+      entries.flatMap(
+        ({ recipeId }) =>
+          exposuresByRecipeId.get(recipeId) ?? registerRecipe(recipeId),
+      ),
+    );
+    for (const { exposureDates } of dayExposures) {
+      exposureDates.push(date);
     }
   }
   return exposuresByKey;
@@ -71,12 +87,12 @@ function isUsedDaily(exposureDates: LocalDate[], range: DiaryRange): boolean {
 /** A category is omitted when one of its ingredients is in the result. */
 function findRoutineFactors(exposures: FactorExposures[], range: DiaryRange) {
   const observations = createObservations(range.skinChecks);
+  const matchWindow = createWindowMatcher(observations);
   const routineFactors = exposures.flatMap(({ factor, exposureDates }) => {
     const isDaily = isUsedDaily(exposureDates, range);
     const isAlwaysInWindow =
       Math.min(exposureDates.length, observations.length) >=
-        MIN_EXPOSURE_COUNT &&
-      getWindowMembership(observations, exposureDates).every(Boolean);
+        MIN_EXPOSURE_COUNT && matchWindow(exposureDates).every(Boolean);
     return isDaily || isAlwaysInWindow ? { factor, isDaily } : [];
   });
   const coveredCategories = routineFactors

@@ -5,7 +5,7 @@ import {
   compareSeverity,
   createObservations,
   type DatedSeverity,
-  getWindowMembership,
+  createWindowMatcher,
   hasEnoughChecks,
 } from './exposureWindow';
 
@@ -73,12 +73,13 @@ export function rankTriggers(
   candidates: readonly TriggerCandidate[],
 ): RankedTrigger[] {
   const observations = createObservations(skinChecks);
+  const matchWindow = createWindowMatcher(observations);
   const calculateCorrelation = createCorrelator(observations);
 
   const rows = groupByExposureDates(candidates)
     .filter(group => group.exposureDates.length >= MIN_EXPOSURE_COUNT)
     .flatMap(({ keys, exposureDates }) => {
-      const membership = getWindowMembership(observations, exposureDates);
+      const membership = matchWindow(exposureDates);
       const comparison = compareSeverity(observations, membership);
       if (!comparison) {
         return [];

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import type { TrendDay } from '../../../domain/triggers/trend';
 import { useTheme } from '../../../theme/useTheme';
@@ -22,26 +23,28 @@ export const ScoreBars = memo(function ScoreBarChart({
   const barWidth = getBarWidth(columnWidth);
   const gap = columnWidth - barWidth;
   return (
-    <BarChart
-      data={days.map(({ score }) => ({
-        value: score === null ? 0 : Math.max(MIN_BAR_VALUE, score),
-      }))}
-      width={width}
-      height={PLOT_HEIGHT}
-      maxValue={100}
-      barWidth={barWidth}
-      spacing={gap}
-      initialSpacing={gap / 2}
-      endSpacing={0}
-      barBorderTopLeftRadius={barWidth / 2}
-      barBorderTopRightRadius={barWidth / 2}
-      frontColor={colors.chartBar}
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      yAxisExtraHeight={0}
-      xAxisThickness={0}
-      hideAxesAndRules
-      disableScroll
-    />
+    <View style={{ marginLeft: gap / 2 }}>
+      <BarChart
+        data={days.map(({ score }) => ({
+          value: score === null ? 0 : Math.max(MIN_BAR_VALUE, score),
+        }))}
+        width={width - gap / 2}
+        height={PLOT_HEIGHT}
+        maxValue={100}
+        barWidth={barWidth}
+        spacing={gap}
+        initialSpacing={0}
+        endSpacing={0}
+        barBorderTopLeftRadius={barWidth / 2}
+        barBorderTopRightRadius={barWidth / 2}
+        frontColor={colors.chartBar}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        yAxisExtraHeight={0}
+        xAxisThickness={0}
+        hideAxesAndRules
+        disableScroll
+      />
+    </View>
   );
 });
