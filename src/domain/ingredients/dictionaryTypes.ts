@@ -59,6 +59,6 @@ export interface IngredientMatch {
 }
 
 export interface MatchResult {
-  matches: IngredientMatch[];
+  matches: readonly IngredientMatch[];
   isRecognized: boolean;
 }

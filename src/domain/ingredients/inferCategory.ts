@@ -48,7 +48,7 @@ const SOLID_FOOD_KEYS = [
   'mustard',
   'olive',
   'onion',
-  'palm-oil',
+  'dietary-palm-oil',
   'pasta',
   'pork',
   'potato',

@@ -1,14 +1,15 @@
 import { getDictionary } from './dictionary';
 import { isKnownName } from './isKnownName';
+import { memoize } from './memoize';
 import { createLookupKey, splitNameWords } from './nameWords';
 
 const MAX_FRAGMENT_LENGTH = 40;
 
-function createFragmentKey(row: string): string | undefined {
-  return row.length > MAX_FRAGMENT_LENGTH || row.includes('(')
-    ? undefined
-    : createLookupKey(splitNameWords(row));
-}
+const createFragmentKey = memoize((row: string) =>
+  row.length > MAX_FRAGMENT_LENGTH || row.includes('(')
+    ? null
+    : createLookupKey(splitNameWords(row)),
+);
 
 /**
  * Joins two rows that a stray comma split ("Sodium, Lauryl Sulfate"): together
@@ -17,12 +18,12 @@ function createFragmentKey(row: string): string | undefined {
 export function joinBrokenNames(rows: readonly string[]): string[] {
   const { food, skincare } = getDictionary();
   const joinedRows: string[] = [];
-  let previousKey: string | undefined;
+  let previousKey: string | null = null;
   for (const row of rows) {
     const key = createFragmentKey(row);
-    const joinedKey = previousKey && key ? previousKey + key : '';
+    const joinedKey: string = previousKey && key ? previousKey + key : '';
     const previousRow = joinedRows[joinedRows.length - 1] ?? '';
-    const isBroken =
+    const isBroken: boolean =
       (food.entriesByLookupKey.has(joinedKey) ||
         skincare.entriesByLookupKey.has(joinedKey)) &&
       !(isKnownName(previousRow) && isKnownName(row));
@@ -31,7 +32,7 @@ export function joinBrokenNames(rows: readonly string[]): string[] {
     } else {
       joinedRows.push(row);
     }
-    previousKey = isBroken ? undefined : key;
+    previousKey = isBroken ? null : key;
   }
   return joinedRows;
 }

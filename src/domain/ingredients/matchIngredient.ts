@@ -4,6 +4,7 @@ import type { IngredientMatch, MatchResult } from './dictionaryTypes';
 import { findEntry, findListedEntry } from './findEntry';
 import { LEADING_CONNECTIVE } from './labelPhrases';
 import { createResult, matchName, mergeResults } from './matchName';
+import { memoize } from './memoize';
 import { splitItems } from './splitItems';
 
 const QUANTITY = /\b\d{1,4}(?:[.,]\d{1,4})? ?(?:%|(?:m?g|mcg|ml|iu|ppm)\b)/gi;
@@ -125,7 +126,7 @@ function matchCompound(
   if (isSkincare && isSpecific && parts.length === 1) {
     return head;
   }
-  const partResults = parts.map(part => matchItem(part, vocabulary));
+  const partResults = parts.map(part => matchIngredient(part, vocabulary));
   return combineCompound(
     parts.length > 1 ? head : addImpliedMatches(head, vocabulary),
     mergeResults(partResults),
@@ -141,11 +142,7 @@ function matchItem(item: string, vocabulary: Vocabulary): MatchResult {
   return addImpliedMatches(matchName(text, vocabulary), vocabulary);
 }
 
-/** Matches one top-level row and its sub-ingredients; each entry appears once. */
-export function matchIngredient(
-  row: string,
-  vocabulary: Vocabulary,
-): MatchResult {
+function matchRow(row: string, vocabulary: Vocabulary): MatchResult {
   const result = matchItem(
     balanceBrackets(row.replace(QUANTITY, '')),
     vocabulary,
@@ -160,4 +157,16 @@ export function matchIngredient(
     }
   }
   return { ...result, matches: [...matchesByKey.values()] };
+}
+
+const getRowMatcher = memoize((vocabulary: Vocabulary) =>
+  memoize((row: string) => matchRow(row, vocabulary)),
+);
+
+/** Matches one row and its sub-ingredients; each entry appears once. */
+export function matchIngredient(
+  row: string,
+  vocabulary: Vocabulary,
+): MatchResult {
+  return getRowMatcher(vocabulary)(row);
 }

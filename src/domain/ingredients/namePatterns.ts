@@ -14,15 +14,20 @@ export type PatternIndex = ReadonlyMap<string, readonly NamePattern[]>;
 const MAX_WILDCARD_WORD_COUNT = 6;
 // A wildcard never spans these, so a pair, a sentence or a denial is not a name.
 const FUNCTION_WORD =
-  'and|or|with|in|from|et|und|no|not|non|without|free|sans?|ohne|sin|instead|than|the|is|are|for|to|our|your?|use|after|like';
-const WILDCARD = `(?:(?!(?:${FUNCTION_WORD}) )[^ ]+ ){0,${MAX_WILDCARD_WORD_COUNT}}`;
+  /\b(?:and|or|with|in|from|et|und|no|not|non|without|free|san|ohne|sin|instead|than|the|is|are|for|to|our|your?|use|after|like)\b/g;
+const WILDCARD = `(?:[^! ]+ ){0,${MAX_WILDCARD_WORD_COUNT}}`;
+
+/** Joins words and prefixes each function word with "!", which WILDCARD rejects. */
+function formatWords(words: readonly string[]): string {
+  return words.join(' ').replace(FUNCTION_WORD, '!$&');
+}
 
 function isLiteral(token: string): boolean {
   return !/^[*#?{]/.test(token);
 }
 
 function foldPhrases(phrases: readonly string[]): string[] {
-  return phrases.map(phrase => splitNameWords(phrase).join(' '));
+  return phrases.map(phrase => formatWords(splitNameWords(phrase)));
 }
 
 function compileToken(token: string, wordSets: Map<string, string>): string {
@@ -30,7 +35,7 @@ function compileToken(token: string, wordSets: Map<string, string>): string {
     case '*':
       return WILDCARD;
     case '?':
-      return '[^ ]+ ';
+      return '[^! ]+ ';
     case '#':
       return '\\d+[a-z]? ';
     case '{':
@@ -61,7 +66,7 @@ export function createPatternIndex(
       const source = tokens.map(token => compileToken(token, wordSets));
       const expression = new RegExp(`^${source.join('')}$`);
       const lastLiteral = tokens.filter(isLiteral).pop() ?? '';
-      for (const word of foldPhrases(lastLiteral.split('|'))) {
+      for (const word of lastLiteral.split('|').flatMap(splitNameWords)) {
         const patterns = patternIndex.get(word) ?? [];
         patternIndex.set(word, [...patterns, { key, priority, expression }]);
       }
@@ -75,17 +80,12 @@ export function findPatternKey(
   patternIndex: PatternIndex,
   words: readonly string[],
 ): string | undefined {
-  const name = `${words.join(' ')} `;
-  let best: NamePattern | undefined;
-  for (const word of words) {
-    const maxPriority = best?.priority ?? Infinity;
-    best =
-      patternIndex
-        .get(word)
-        ?.find(
-          ({ priority, expression }) =>
-            priority < maxPriority && expression.test(name),
-        ) ?? best;
+  const candidates = words.flatMap(word => patternIndex.get(word) ?? []);
+  if (candidates.length === 0) {
+    return undefined;
   }
-  return best?.key;
+  const name = `${formatWords(words)} `;
+  return candidates
+    .sort((first, second) => first.priority - second.priority)
+    .find(({ expression }) => expression.test(name))?.key;
 }

@@ -1,3 +1,4 @@
+import { memoize } from './memoize';
 import { normalizeName } from './normalizeName';
 
 const SPELLING_VARIANTS: Record<string, string> = {
@@ -21,9 +22,6 @@ const SPELLING_VARIANT = new RegExp(
   'g',
 );
 const MIN_PLURAL_LENGTH = 4;
-const MAX_CACHED_WORD_COUNT = 20_000;
-
-const stemsByWord = new Map<string, string>();
 
 /** The result need not be a word: "cookie" and "cookies" give "cooky". */
 function removePlural(word: string): string {
@@ -42,27 +40,20 @@ function removePlural(word: string): string {
   return word.slice(0, /(?:ch|sh|x|to|go)es$/.test(word) ? -2 : -1);
 }
 
-function getStem(word: string): string {
-  let stem = stemsByWord.get(word);
-  if (stem === undefined) {
-    stem = removePlural(
-      word.replace(
-        SPELLING_VARIANT,
-        variant => SPELLING_VARIANTS[variant] ?? variant,
-      ),
-    );
-    if (stemsByWord.size < MAX_CACHED_WORD_COUNT) {
-      stemsByWord.set(word, stem);
-    }
-  }
-  return stem;
-}
+const getStem = memoize((word: string) =>
+  removePlural(
+    word.replace(
+      SPELLING_VARIANT,
+      variant => SPELLING_VARIANTS[variant] ?? variant,
+    ),
+  ),
+);
 
 /** Splits a name into words, with plurals and US/UK spellings folded. */
-export function splitNameWords(name: string): string[] {
+export const splitNameWords = memoize((name: string): readonly string[] => {
   const normalized = normalizeName(name);
   return normalized === '' ? [] : normalized.split(' ').map(getStem);
-}
+});
 
 /** Spaces are not significant: "grape seed" and "grapeseed" share a key. */
 export function createLookupKey(words: readonly string[]): string {

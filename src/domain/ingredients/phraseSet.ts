@@ -1,10 +1,10 @@
 import { splitNameWords } from './nameWords';
 
 /** Phrases indexed by their first word, longest first. */
-export type PhraseSet = ReadonlyMap<string, readonly string[][]>;
+export type PhraseSet = ReadonlyMap<string, readonly (readonly string[])[]>;
 
 export function createPhraseSet(phrases: readonly string[]): PhraseSet {
-  const phraseSet = new Map<string, string[][]>();
+  const phraseSet = new Map<string, (readonly string[])[]>();
   const longestFirst = phrases
     .map(splitNameWords)
     .sort((first, second) => second.length - first.length);

@@ -3,6 +3,7 @@ import { distance } from 'fastest-levenshtein';
 import type { ProductCategory } from '../scoring/types';
 import { getEntryNames, getVocabulary, type Vocabulary } from './dictionary';
 import { matchIngredient } from './matchIngredient';
+import { memoize } from './memoize';
 import { normalizeName } from './normalizeName';
 
 interface Candidate {
@@ -15,30 +16,23 @@ const MIN_NEAR_MATCH_LENGTH = 4;
 const CHARACTERS_PER_EDIT = 4;
 const MAX_EDIT_DISTANCE = 3;
 
-const candidatesByVocabulary = new Map<Vocabulary, Candidate[]>();
-
 /** Every listed name: display names before aliases, then shortest first. */
-function getCandidates(vocabulary: Vocabulary): Candidate[] {
-  let candidates = candidatesByVocabulary.get(vocabulary);
-  if (!candidates) {
-    candidates = [...vocabulary.entriesByKey.values()]
-      .flatMap(entry =>
-        getEntryNames(entry).map((name, index) => ({
-          name: name.charAt(0).toUpperCase() + name.slice(1),
-          normalizedName: normalizeName(name),
-          entryKey: entry.key,
-          aliasRank: Math.min(index, 1),
-        })),
-      )
-      .sort(
-        (first, second) =>
-          first.aliasRank - second.aliasRank ||
-          first.name.length - second.name.length,
-      );
-    candidatesByVocabulary.set(vocabulary, candidates);
-  }
-  return candidates;
-}
+const getCandidates = memoize((vocabulary: Vocabulary): readonly Candidate[] =>
+  [...vocabulary.entriesByKey.values()]
+    .flatMap(entry =>
+      getEntryNames(entry).map((name, index) => ({
+        name: name.charAt(0).toUpperCase() + name.slice(1),
+        normalizedName: normalizeName(name),
+        entryKey: entry.key,
+        aliasRank: Math.min(index, 1),
+      })),
+    )
+    .sort(
+      (first, second) =>
+        first.aliasRank - second.aliasRank ||
+        first.name.length - second.name.length,
+    ),
+);
 
 /**
  * Returns at most `limit` names, one per entry. Names that start with `prefix`

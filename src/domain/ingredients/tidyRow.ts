@@ -1,4 +1,5 @@
 import { LEADING_CONNECTIVE } from './labelPhrases';
+import { memoize } from './memoize';
 
 const EDGE_CHARACTERS = ' .,:-+/\\=<>!?&#~';
 const FORMULA_CODE =
@@ -42,7 +43,7 @@ function trimEdges(text: string): string {
 }
 
 /** Returns the row without stray punctuation, or null if it names nothing. */
-export function tidyRow(item: string): string | null {
+export const tidyRow = memoize((item: string): string | null => {
   const row = trimEdges(
     trimEdges(item.replace(FORMULA_CODE, ''))
       .replace(LEADING_CONNECTIVE, '')
@@ -53,4 +54,4 @@ export function tidyRow(item: string): string | null {
       .replace(/,? ?\)/g, ')'),
   );
   return LETTERS.test(row) && !NON_INGREDIENT.test(row) ? row : null;
-}
+});

@@ -43,10 +43,7 @@ function analyzeIngredients({ category, ingredients }: ScoreInput) {
       text,
       position,
       isRecognized,
-      matches: matches.map(({ entry }) => ({
-        key: entry.key,
-        name: entry.name,
-      })),
+      matches: matches.map(({ entry: { key, name } }) => ({ key, name })),
       flags,
     };
   });
