@@ -28,6 +28,8 @@ TRAILING_WORDS = {
     *("mini", "minis", "pack", "g", "kg", "ml", "cl", "l", "oz", "fl", "lb", "ct", "x"),
     *("slices", "pieces", "halves", "chunks", "sticks", "strips", "fillets", "florets", "hearts"),
 }
+FLAVOUR_PHRASES = {"peanut butter", "fruit punch", "root beer", "ice cream", "hot chocolate"}
+POWDER_WORDS = {"mix", "powder"}
 # Splits "spf50" and German compounds such as "fusscreme".
 COMPOUND_BOUNDARY_PATTERN = re.compile(
     r"(?<=spf)(?=\d)|(?<=\w{3})(?=(?:creme|lotion|seife|shampoo)\b)"
@@ -49,7 +51,7 @@ class TypeRule:
 
 class KeywordMatch(NamedTuple):
     rule: TypeRule
-    word_count: int
+    keyword: Words
     end_index: int
 
 
@@ -75,8 +77,9 @@ class RuleSet:
             if word not in self.final_words:
                 continue
             for start_index in range(max(end_index - MAX_KEYWORD_LENGTH, 0), end_index):
-                if rule := self.by_keyword.get(words[start_index:end_index]):
-                    matches.append(KeywordMatch(rule, end_index - start_index, end_index))
+                keyword = words[start_index:end_index]
+                if rule := self.by_keyword.get(keyword):
+                    matches.append(KeywordMatch(rule, keyword, end_index))
                     break
         return matches
 
@@ -117,7 +120,8 @@ def is_refinement(match: KeywordMatch, source_rule: TypeRule) -> bool:
     if match.rule.priority > source_rule.priority:
         return False
     # A single word that contradicts the source is usually a flavour: "pizza" among crisps.
-    return match.word_count > 1 or match.rule.product_type == source_rule.product_type
+    is_flavour = len(match.keyword) == 1 or " ".join(match.keyword) in FLAVOUR_PHRASES
+    return not is_flavour or match.rule.product_type == source_rule.product_type
 
 
 def match_food_name(rule_set: RuleSet, name: str) -> KeywordMatch | None:
@@ -126,7 +130,7 @@ def match_food_name(rule_set: RuleSet, name: str) -> KeywordMatch | None:
     for phrase in PHRASE_SEPARATOR_PATTERN.split(name):
         words = split_name(phrase)
         for match in rule_set.match_keywords(words):
-            if match.rule.matches_anywhere:
+            if match.rule.matches_anywhere and POWDER_WORDS.isdisjoint(words):
                 return match
             if head_match is None and match.end_index == find_head_end(words):
                 head_match = match

@@ -36,6 +36,7 @@ def test_classifies_food_by_source_category(source_categories, expected):
         ("Cola Zero 330 ml", "soft drink"),
         ("Smoked Salmon Slices", "fish and seafood"),
         ("Protein Shake Chocolate", "protein shake"),
+        ("Protein Shake Mix", "protein powder"),
         ("Sour Candies", "sweets"),
     ],
 )
@@ -49,6 +50,8 @@ def test_classifies_food_by_head_noun(name, expected_type):
         ("Evaporated Milk", "Milk", "baking product"),
         ("Orange Juice", "Other Drinks", "juice"),
         ("Pizza", "en:crisps", "crisps"),
+        ("Peanut Butter", "Chocolate", "chocolate"),
+        ("Chocolate Chip", "en:biscuits", "biscuit"),
         ("Cookies", "en:beverages", None),
     ],
 )
