@@ -28,7 +28,11 @@ export function createIngredientFlag(
   const isHalved = position > LAST_FULL_WEIGHT_POSITION;
   const finding = getFinding(rule.finding);
   return {
-    ...finding,
+    // Listed instead of spread: a spread is several times slower without a JIT.
+    category: finding.category,
+    explanation: finding.explanation,
+    evidence: finding.evidence,
+    source: finding.source,
     key: entry.key,
     ingredient: entry.name,
     labelName,
