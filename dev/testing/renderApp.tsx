@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRoot } from '../../src/app/AppRoot';
 import { applyScenarios } from '../devControls';
 import { createTestDependencies, openStores } from './createTestDependencies';
@@ -38,4 +38,8 @@ export async function renderApp({ scenarios = [], seed, ...options } = {}) {
       await launchApp();
     },
   };
+}
+
+export async function advanceTime(durationMs) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

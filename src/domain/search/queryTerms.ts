@@ -1,0 +1,15 @@
+import { normalizeName } from '../ingredients/normalizeName';
+
+export const MIN_QUERY_LENGTH = 2;
+export const MAX_QUERY_LENGTH = 200;
+
+/** Removes control characters and redundant whitespace from typed text. */
+export function cleanQuery(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+export function splitTerms(text: string): string[] {
+  return normalizeName(text)
+    .split(' ')
+    .filter(term => term && term !== 'and');
+}

@@ -1,0 +1,169 @@
+import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { ActivityIndicator, FlatList, View } from 'react-native';
+import { ActionButton } from '../../../components/ActionButton';
+import { EmptyState } from '../../../components/EmptyState';
+import { RowSeparator } from '../../../components/RowGroup';
+import { SkeletonRows } from '../../../components/Skeleton';
+import { useBottomInset } from '../../../components/tabBarGeometry';
+import { ThemedText } from '../../../components/ThemedText';
+import type { Product } from '../../../domain/products/product';
+import type { CategoryFilter } from '../../../domain/search/searchStoredProducts';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { radii, spacing } from '../../../theme/dimensions';
+import { useTheme } from '../../../theme/useTheme';
+import { useProductSearch } from '../hooks/useProductSearch';
+import { SearchFailureBanner } from './SearchFailureBanner';
+import { SearchResultRow } from './SearchResultRow';
+
+interface SearchResultsProps {
+  query: string;
+  filter: CategoryFilter;
+  onOpen(product: Product): void;
+  onAddManually(): void;
+  onPhotographLabel(): void;
+}
+
+export function SearchResults({
+  query,
+  filter,
+  onOpen,
+  onAddManually,
+  onPhotographLabel,
+}: SearchResultsProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const bottomInset = useBottomInset();
+  const search = useProductSearch(query, filter);
+  const { products, matchedQuery, failure } = search;
+
+  const listRef = useRef<FlatList<Product>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [matchedQuery, filter]);
+
+  const header = (
+    <View style={(failure || search.isCorrected) && styles.header}>
+      {failure && (
+        <SearchFailureBanner failure={failure} onRetry={search.retry} />
+      )}
+      {search.isCorrected && (
+        <ThemedText
+          variant="secondary"
+          color="mutedText"
+          style={styles.correction}
+        >
+          Showing results for{' '}
+          <ThemedText variant="secondary" weight="semibold">
+            {matchedQuery}
+          </ThemedText>
+        </ThemedText>
+      )}
+    </View>
+  );
+
+  const emptyContent = search.isLoading ? (
+    <SkeletonRows label="Searching" rowCount={6} />
+  ) : (
+    <EmptyState
+      icon={SearchX}
+      title={failure ? 'Not saved on this phone' : 'No match yet'}
+      message={
+        failure
+          ? 'You can still add it yourself and get a score straight away.'
+          : `We couldn’t find “${matchedQuery}”. Add it with its ingredients and we’ll score it.`
+      }
+    >
+      <ActionButton
+        label="Add product manually"
+        icon={Plus}
+        onPress={onAddManually}
+      />
+      {!failure && (
+        <ActionButton
+          label="Photograph the label"
+          icon={ScanLine}
+          variant="secondary"
+          onPress={onPhotographLabel}
+        />
+      )}
+    </EmptyState>
+  );
+
+  const footer = search.hasNextPage ? (
+    <ActivityIndicator
+      aria-label="Loading more results"
+      color={colors.accent}
+      style={styles.footer}
+    />
+  ) : (
+    <ActionButton
+      label="Not here? Add it yourself"
+      variant="plain"
+      isCompact
+      onPress={onAddManually}
+      style={styles.footer}
+    />
+  );
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={products}
+      keyExtractor={product => product.id}
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles.row,
+            index === 0 && styles.firstRow,
+            index === products.length - 1 && styles.lastRow,
+          ]}
+        >
+          {index > 0 && <RowSeparator />}
+          <SearchResultRow
+            product={item}
+            query={matchedQuery}
+            onOpen={onOpen}
+          />
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyContent}
+      ListFooterComponent={products.length > 0 ? footer : null}
+      onEndReached={search.loadNextPage}
+      onEndReachedThreshold={0.5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: bottomInset + spacing.lg },
+      ]}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  content: { paddingHorizontal: spacing.lg },
+  header: { gap: spacing.sm, marginBottom: spacing.sm },
+  correction: { paddingHorizontal: spacing.xs },
+  row: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  footer: { marginTop: spacing.md },
+}));
