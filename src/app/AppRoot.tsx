@@ -16,6 +16,7 @@ import { RootStack } from '../navigation/RootStack';
 import type { AppDependencies } from '../platform/dependencies';
 import { createServices } from '../services/createServices';
 import { startEntitlementSync } from '../services/entitlementSync';
+import { startReminderSync } from '../services/reminderSchedule';
 import { useTheme } from '../theme/useTheme';
 import { CrashBoundary } from './CrashBoundary';
 
@@ -38,6 +39,11 @@ export function AppRoot({
         services.platform.billing,
         services.stores.subscription,
       ),
+    [services],
+  );
+  useEffect(
+    () =>
+      startReminderSync(services.platform.reminders, services.stores.settings),
     [services],
   );
   useEffect(() => {

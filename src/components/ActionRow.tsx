@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../theme/useTheme';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
@@ -11,6 +12,7 @@ interface ActionRowProps {
   title: string;
   subtitle?: string;
   isDestructive?: boolean;
+  isLoading?: boolean;
   /** Replaces the chevron. */
   trailing?: ReactNode;
   onPress?(): void;
@@ -22,6 +24,7 @@ export function ActionRow({
   title,
   subtitle,
   isDestructive = false,
+  isLoading = false,
   trailing,
   onPress,
 }: ActionRowProps): ReactElement {
@@ -45,8 +48,14 @@ export function ActionRow({
           isSmall
         />
       }
-      trailing={trailing ?? chevron}
-      onPress={onPress}
+      trailing={
+        isLoading ? (
+          <ActivityIndicator color={colors.accent} aria-hidden />
+        ) : (
+          (trailing ?? chevron)
+        )
+      }
+      onPress={isLoading ? undefined : onPress}
     />
   );
 }

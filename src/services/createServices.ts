@@ -74,6 +74,7 @@ export function createServices(platform: AppDependencies): Services {
 
   const queryClient = new QueryClient({
     defaultOptions: {
+      mutations: { networkMode: 'always' },
       queries: {
         networkMode: 'always',
         retry: false,

@@ -1,6 +1,148 @@
+import { useNavigation } from '@react-navigation/native';
+import ChartSpline from 'lucide-react-native/icons/chart-spline';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { ScreenLayout } from '../../../components/ScreenLayout';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActionButton } from '../../../components/ActionButton';
+import { BrandMark } from '../../../components/BrandMark';
+import { GradientFill } from '../../../components/GradientFill';
+import { IconButton } from '../../../components/IconButton';
+import { IconTile } from '../../../components/IconTile';
+import { useBottomInset } from '../../../components/tabBarGeometry';
+import { ThemedText } from '../../../components/ThemedText';
+import { useRestorePurchases } from '../../../hooks/useRestorePurchases';
+import { useSubscription } from '../../../hooks/useSubscription';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { sizes, spacing } from '../../../theme/dimensions';
+import { useTheme } from '../../../theme/useTheme';
+import { PaywallHero } from '../components/PaywallHero';
+import { PlanPicker } from '../components/PlanPicker';
+
+// Below this window height the illustration would push the plans off screen.
+const MIN_HEIGHT_WITH_HERO = 760;
+
+const valuePoints = [
+  { icon: ScanLine, text: 'Score any food or skincare label' },
+  { icon: Sparkles, text: 'See only the ingredients that matter' },
+  { icon: ChartSpline, text: 'Learn your own triggers, anonymously' },
+];
 
 export function PaywallScreen(): ReactElement {
-  return <ScreenLayout title="Paywall">{null}</ScreenLayout>;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
+  const topInset = useSafeAreaInsets().top;
+  const bottomInset = useBottomInset();
+  const { hasSubscribed } = useSubscription();
+  const { restorePurchases, isRestoring } = useRestorePurchases();
+  const isPushed = hasSubscribed && navigation.getState()?.type === 'stack';
+
+  return (
+    <View style={[styles.screen, { paddingTop: topInset }]}>
+      <GradientFill color={colors.accentTint} direction="vertical" />
+      <ScrollView
+        contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
+      >
+        <View style={styles.brand}>
+          {isPushed && (
+            <View style={styles.backButton}>
+              <IconButton
+                icon={ChevronLeft}
+                label="Back"
+                onPress={navigation.goBack}
+              />
+            </View>
+          )}
+          <BrandMark size={28} color={colors.accent} />
+          <ThemedText
+            variant="section"
+            weight="bold"
+            maxFontSizeMultiplier={1.3}
+          >
+            Porelight
+          </ThemedText>
+        </View>
+        {!hasSubscribed && height / fontScale >= MIN_HEIGHT_WITH_HERO && (
+          <PaywallHero />
+        )}
+        <View style={styles.introduction}>
+          <ThemedText
+            role="heading"
+            variant="title"
+            isCentered
+            style={styles.headline}
+          >
+            {hasSubscribed
+              ? 'Pick up where\nyou left off'
+              : 'Find what’s behind\nyour breakouts'}
+          </ThemedText>
+          {hasSubscribed && (
+            <ThemedText variant="secondary" color="mutedText" isCentered>
+              Your access has ended. Your log is safe on this phone, and you can
+              export or delete it in Settings.
+            </ThemedText>
+          )}
+        </View>
+        <View style={styles.valuePoints}>
+          {valuePoints.map(({ icon, text }) => (
+            <View key={text} style={styles.valuePoint}>
+              <IconTile icon={icon} tone="accent" isSmall />
+              <ThemedText style={styles.valueText}>{text}</ThemedText>
+            </View>
+          ))}
+        </View>
+        <View>
+          <PlanPicker />
+          <View style={styles.links}>
+            <ActionButton
+              label="Restore purchases"
+              variant="plain"
+              isCompact
+              isLoading={isRestoring}
+              onPress={restorePurchases}
+            />
+            <ActionButton
+              label="Privacy"
+              variant="plain"
+              isCompact
+              onPress={() => navigation.navigate('Privacy')}
+            />
+          </View>
+        </View>
+      </ScrollView>
+    </View>
+  );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  brand: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  backButton: { position: 'absolute', left: 0 },
+  introduction: { gap: spacing.sm },
+  headline: { fontSize: 28, lineHeight: 33 },
+  valuePoints: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  valuePoint: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  valueText: { flex: 1 },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.lg,
+  },
+}));

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../../components/ActionButton';
+import { ListRow } from '../../../components/ListRow';
+import { IconTile } from '../../../components/IconTile';
+import { NoticeBanner } from '../../../components/NoticeBanner';
+import { SkeletonRows } from '../../../components/Skeleton';
+import { SurfaceCard } from '../../../components/SurfaceCard';
+import { ThemedText } from '../../../components/ThemedText';
+import {
+  type PlanId,
+  TRIAL_DAY_COUNT,
+} from '../../../domain/subscription/entitlement';
+import { useServices } from '../../../hooks/useServices';
+import { BillingError } from '../../../platform/billing';
+import { saveEntitlement } from '../../../services/entitlementSync';
+import { spacing } from '../../../theme/dimensions';
+import { formatPlanTerms } from '../formatPlan';
+import { PlanOption } from './PlanOption';
+
+const PLAN_ORDER: PlanId[] = ['yearly', 'monthly'];
+
+function formatPurchaseError(error: unknown): string {
+  return error instanceof BillingError && error.code === 'cancelled'
+    ? 'Purchase cancelled. You haven’t been charged.'
+    : 'The store isn’t available right now. Please try again.';
+}
+
+export function PlanPicker(): ReactElement {
+  const navigation = useNavigation();
+  const { platform, stores } = useServices();
+  const [selectedId, setSelectedId] = useState<PlanId>('yearly');
+  // Trial eligibility changes with every purchase, so plans are never cached.
+  const plansQuery = useQuery({
+    queryKey: ['plans'],
+    queryFn: () => platform.billing.getPlans(),
+    gcTime: 0,
+    staleTime: 0,
+  });
+  const purchase = useMutation({
+    async mutationFn(planId: PlanId) {
+      const entitlement = await platform.billing.purchase(planId);
+      // Leaving Welcome opens Scan by itself; a locked screen has to navigate.
+      if (entitlement.active && stores.subscription.getState().hasSubscribed) {
+        navigation.navigate('Tabs', { screen: 'Scan' }, { pop: true });
+      }
+      saveEntitlement(stores.subscription, entitlement);
+    },
+  });
+
+  if (plansQuery.isPending) {
+    return <SkeletonRows label="Loading plans" rowCount={2} />;
+  }
+
+  const plans = PLAN_ORDER.flatMap(
+    id => plansQuery.data?.find(plan => plan.id === id) ?? [],
+  );
+  const selectedPlan = plans.find(plan => plan.id === selectedId) ?? plans[0];
+  if (!selectedPlan) {
+    return (
+      <View style={styles.picker}>
+        <SurfaceCard role="alert" isPadded={false}>
+          <ListRow
+            title="The store isn’t available"
+            subtitle="We couldn’t load the plans. Check your connection and try again."
+            leading={<IconTile icon={CloudAlert} />}
+          />
+        </SurfaceCard>
+        <ActionButton
+          label="Try again"
+          isLoading={plansQuery.isFetching}
+          onPress={() => {
+            void plansQuery.refetch();
+          }}
+        />
+      </View>
+    );
+  }
+
+  const purchaseLabel = selectedPlan.isTrialEligible
+    ? `Start ${TRIAL_DAY_COUNT}-day free trial`
+    : 'Subscribe';
+  return (
+    <View style={styles.picker}>
+      <View role="radiogroup" aria-label="Plan" style={styles.plans}>
+        {plans.map(plan => (
+          <PlanOption
+            key={plan.id}
+            plan={plan}
+            isSelected={plan === selectedPlan}
+            onSelect={() => setSelectedId(plan.id)}
+          />
+        ))}
+      </View>
+      {purchase.isError && (
+        <NoticeBanner
+          icon={CloudAlert}
+          message={formatPurchaseError(purchase.error)}
+        />
+      )}
+      <ActionButton
+        label={purchase.isPending ? 'Waiting for the store…' : purchaseLabel}
+        isLoading={purchase.isPending}
+        onPress={() => purchase.mutate(selectedPlan.id)}
+      />
+      <ThemedText variant="caption" color="mutedText" isCentered>
+        {formatPlanTerms(selectedPlan)}
+      </ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: spacing.md },
+  plans: { gap: spacing.sm },
+});

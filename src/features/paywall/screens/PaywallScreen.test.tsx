@@ -1,0 +1,162 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createProductDraft } from '../../../../dev/testing/factories';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../../../dev/testing/renderApp';
+import { saveEntitlement } from '../../../services/entitlementSync';
+
+const TRIAL_BUTTON = 'Start 3-day free trial';
+const LOCKED_HEADING = /Pick up where/;
+
+function startShortTrial(stores, { billing }) {
+  saveEntitlement(
+    stores.subscription,
+    billing.startTrial('yearly', new Date(Date.now() + 60_000)),
+  );
+}
+
+test('purchases the selected plan', async () => {
+  const { readStores } = await renderApp({ scenarios: ['fresh-install'] });
+
+  await fireEvent.press(await screen.findByRole('radio', { name: /^Monthly/ }));
+  await pressButton(TRIAL_BUTTON);
+  await screen.findByRole('tab', { name: 'Scan' });
+
+  expect(readStores().subscription.getState().entitlement).toMatchObject({
+    plan: 'monthly',
+    inTrial: true,
+  });
+});
+
+test('states the price after the trial', async () => {
+  await renderApp({ scenarios: ['fresh-install'] });
+
+  expect(await screen.findByText(/^Then .*29.99.* a year/)).toBeVisible();
+});
+
+test('shows progress while the store handles the purchase', async () => {
+  const { dependencies } = await renderApp({ scenarios: ['fresh-install'] });
+  dependencies.billing.purchase = () => new Promise(() => {});
+
+  await pressButton(TRIAL_BUTTON);
+
+  expect(
+    await screen.findByRole('button', { name: 'Waiting for the store…' }),
+  ).toBeBusy();
+});
+
+test.each([
+  ['cancelled', /Purchase cancelled/],
+  ['unavailable', /The store isn’t available right now/],
+])(
+  'stays on the Paywall when the purchase fails as %s',
+  async (failure, expectedMessage) => {
+    const { dependencies } = await renderApp({ scenarios: ['fresh-install'] });
+    await screen.findByRole('button', { name: TRIAL_BUTTON });
+    dependencies.billing.setFailure(failure);
+
+    await pressButton(TRIAL_BUTTON);
+
+    expect(await screen.findByText(expectedMessage)).toBeVisible();
+    expect(screen.getByRole('button', { name: TRIAL_BUTTON })).toBeEnabled();
+  },
+);
+
+test('loads the plans on retry after the store was unavailable', async () => {
+  const { dependencies } = await renderApp({
+    scenarios: ['fresh-install', 'billing-unavailable'],
+  });
+  await screen.findByText('The store isn’t available');
+  dependencies.billing.setFailure(null);
+
+  await pressButton('Try again');
+
+  expect(
+    await screen.findByRole('button', { name: TRIAL_BUTTON }),
+  ).toBeVisible();
+});
+
+test('reports that there is nothing to restore', async () => {
+  await renderApp({ scenarios: ['fresh-install'] });
+
+  await pressButton('Restore purchases');
+
+  expect(await screen.findByText(/No purchase to restore/)).toBeOnTheScreen();
+});
+
+test('offers no second trial', async () => {
+  await renderApp({ scenarios: ['trial-expired'] });
+
+  expect(
+    await screen.findByText(/Your free trial has been used/),
+  ).toBeVisible();
+  expect(screen.queryByRole('button', { name: TRIAL_BUTTON })).toBeNull();
+});
+
+test('opens Scan after a purchase on a locked tab', async () => {
+  await renderApp({ scenarios: ['trial-expired'] });
+  await openTab('Insights');
+
+  await pressButton('Subscribe');
+
+  expect(
+    await screen.findByRole('tab', { name: 'Scan', selected: true }),
+  ).toBeVisible();
+});
+
+test.each(['Scan', 'Search', 'Log', 'Insights'])(
+  'locks the %s tab after expiry',
+  async tabName => {
+    await renderApp({ scenarios: ['trial-expired'] });
+
+    await openTab(tabName);
+
+    expect(await screen.findByText(LOCKED_HEADING)).toBeVisible();
+  },
+);
+
+test('keeps Settings open after expiry', async () => {
+  await renderApp({ scenarios: ['trial-expired'] });
+
+  await openTab('Settings');
+
+  expect(
+    await screen.findByRole('button', { name: 'Export log as CSV' }),
+  ).toBeVisible();
+});
+
+test('locks an open product when the trial ends while the store is unreachable', async () => {
+  await renderApp({
+    seed(stores, dependencies) {
+      startShortTrial(stores, dependencies);
+      dependencies.billing.setFailure('unavailable');
+      stores.products.recordView(
+        stores.products.createProduct(createProductDraft({ name: 'Smoothie' })),
+      );
+    },
+  });
+  await openTab('Search');
+  await pressButton(/^Smoothie,/);
+  await screen.findByRole('button', { name: 'Full breakdown' });
+
+  await advanceTime(60_000);
+
+  expect(screen.getByText(LOCKED_HEADING)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Full breakdown' })).toBeNull();
+});
+
+test('picks up a renewal when the trial ends', async () => {
+  const { dependencies } = await renderApp({ seed: startShortTrial });
+  await advanceTime(1000);
+  dependencies.billing.addRestorablePurchase();
+  const renewal = dependencies.billing.restore();
+  await advanceTime(1000);
+  await renewal;
+
+  await advanceTime(60_000);
+
+  expect(screen.queryByText(LOCKED_HEADING)).toBeNull();
+});
