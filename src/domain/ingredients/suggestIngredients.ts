@@ -16,7 +16,10 @@ const MIN_NEAR_MATCH_LENGTH = 4;
 const CHARACTERS_PER_EDIT = 4;
 const MAX_EDIT_DISTANCE = 3;
 
-/** Every listed name: display names before aliases, then shortest first. */
+/**
+ * Every listed name: display names before aliases, then those that affect a
+ * result before neutral ones, then shortest first.
+ */
 const getCandidates = memoize((vocabulary: Vocabulary): readonly Candidate[] =>
   [...vocabulary.entriesByKey.values()]
     .flatMap(entry =>
