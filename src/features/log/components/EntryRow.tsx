@@ -67,6 +67,7 @@ export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
   const recipe = useRecord(diary.recipes, entry.recipeId);
   const deleteEntry = useDeleteEntry();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipingRef = useRef(false);
   const hasStrongClogger = useMemo(
     () =>
       recipe?.category === 'skincare' &&
@@ -80,12 +81,21 @@ export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
     }
   }
 
+  function handlePress(): void {
+    // The row follows the pointer, so the end of a swipe can arrive as a press.
+    if (!isSwipingRef.current) {
+      onPress();
+    }
+  }
+
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={renderDeleteBackground}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
       onSwipeableOpen={handleDelete}
       childrenContainerStyle={styles.row}
     >
@@ -109,7 +119,7 @@ export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
         }
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleDelete}
-        onPress={onPress}
+        onPress={handlePress}
       />
     </ReanimatedSwipeable>
   );

@@ -42,6 +42,9 @@ export function SkinCheckSection({
         title="Skin Check"
         detail={hasUnsavedChanges ? undefined : formatSaveStatus(skinCheck)}
       />
+      {hasUnsavedChanges && (
+        <SaveFailureBanner onRetry={() => saveChanges({})} />
+      )}
       {/* The key closes the sheets and the keyboard of the previous day. */}
       <SurfaceCard key={date} style={styles.card}>
         <View style={styles.line}>
@@ -87,9 +90,6 @@ export function SkinCheckSection({
             }
             onChangeText={text => saveChanges({ note: text })}
           />
-          {hasUnsavedChanges && (
-            <SaveFailureBanner onRetry={() => saveChanges({})} />
-          )}
         </View>
       </SurfaceCard>
     </>
@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.md,
   },
-  note: { marginTop: spacing.xs, gap: spacing.sm },
+  note: { marginTop: spacing.xs },
 });

@@ -78,7 +78,9 @@ const useStyles = createThemedStyles(colors => ({
   moreTarget: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
-    marginHorizontal: -spacing.xs,
+    marginLeft: -spacing.xs,
+    // Uses the card's padding, so that the usual chips fit on one line.
+    marginRight: -spacing.lg,
     padding: spacing.xs,
   },
   moreChip: {
