@@ -12,7 +12,7 @@ import { findReplacementError } from '../../../domain/products/ingredientEdits';
 import { ingredientsTextSchema } from '../../../domain/products/productForm';
 import type { ProductCategory } from '../../../domain/scoring/types';
 import { sizes, spacing } from '../../../theme/dimensions';
-import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
+import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 
 const MAX_SUGGESTION_COUNT = 8;
 

@@ -7,7 +7,7 @@ import { ModalSheet } from '../../../components/ModalSheet';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import type { Product } from '../../../domain/products/product';
 import { productDetailsSchema } from '../../../domain/products/productForm';
-import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
+import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 import { useSaveProductEdit } from '../hooks/useSaveProductEdit';
 import { ProductDetailsFields, SugarsField } from './ProductDetailsFields';
 

@@ -18,7 +18,7 @@ import {
   ProductDetailsFields,
   SugarsField,
 } from '../components/ProductDetailsFields';
-import { useUnsavedChangesGuard } from '../hooks/useDiscardConfirmation';
+import { useUnsavedChangesGuard } from '../../../hooks/useDiscardConfirmation';
 
 export function AddProductScreen({
   navigation,

@@ -21,7 +21,7 @@ import { DraftIngredientList } from '../components/DraftIngredientList';
 import { DraftScoreCard } from '../components/DraftScoreCard';
 import { IngredientSheet } from '../components/IngredientSheet';
 import { StoredProductGuard } from '../components/StoredProductGuard';
-import { useUnsavedChangesGuard } from '../hooks/useDiscardConfirmation';
+import { useUnsavedChangesGuard } from '../../../hooks/useDiscardConfirmation';
 import { useIngredientDraft } from '../hooks/useIngredientDraft';
 import { useSaveProductEdit } from '../hooks/useSaveProductEdit';
 
