@@ -21,6 +21,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* Safe area insets. react-native-safe-area-context measures this element. */
 body > div[style*='safe-area-inset'] {
   padding-top: 20px !important;
