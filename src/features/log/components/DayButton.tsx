@@ -9,7 +9,7 @@ import { isSkinCheckEmpty } from '../../../domain/diary/skinCheck';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../../../theme/dimensions';
 import { useDiaryDay } from '../hooks/useDiaryDay';
-import { getSeverityTone } from '../severityAppearance';
+import { getSeverityTone } from '../../../components/severityAppearance';
 import { DayDot } from './DayDot';
 
 export interface DaySelectionProps {

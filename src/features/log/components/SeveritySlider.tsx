@@ -9,7 +9,7 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../../../theme/dimensions';
 import { toneColorNames } from '../../../theme/palette';
 import { useTheme } from '../../../theme/useTheme';
-import { getSeverityTone } from '../severityAppearance';
+import { getSeverityTone } from '../../../components/severityAppearance';
 
 const THUMB_SIZE = 24;
 

@@ -10,7 +10,7 @@ import { getSeverityDescription } from '../../../domain/diary/severity';
 import { isSkinCheckEmpty } from '../../../domain/diary/skinCheck';
 import { spacing } from '../../../theme/dimensions';
 import { useSkinCheck } from '../hooks/useSkinCheck';
-import { formatSeverity } from '../severityAppearance';
+import { formatSeverity } from '../../../components/severityAppearance';
 import { SaveFailureBanner } from './SaveFailureBanner';
 import { SeveritySlider } from './SeveritySlider';
 import { SkinCheckTags } from './SkinCheckTags';
