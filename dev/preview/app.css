@@ -37,3 +37,26 @@ body > div[style*='safe-area-inset'] {
     padding-bottom: 26px !important;
   }
 }
+
+/* react-native-web draws a teal Material 1 switch; this one is phone-sized. */
+div:has(> input[role='switch']) {
+  width: 50px !important;
+  height: 30px !important;
+}
+
+div:has(> input[role='switch']) > div:nth-child(1) {
+  height: 100% !important;
+  border-radius: 15px !important;
+}
+
+div:has(> input[role='switch']) > div:nth-child(2) {
+  width: 26px !important;
+  height: 26px !important;
+  margin-left: 2px !important;
+  background: #fff !important;
+  box-shadow: none !important;
+}
+
+div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  margin-left: -28px !important;
+}

@@ -101,7 +101,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingRight: spacing.sm,
     borderRadius: radii.button,
     backgroundColor: colors.surface,
-    boxShadow: `0 6px 16px ${colors.shadow}`,
   },
   message: { flex: 1, paddingVertical: spacing.sm },
 }));

@@ -24,10 +24,16 @@ const tabIcons: Record<keyof MainTabParams, LucideIcon> = {
   Settings,
 };
 
+interface FloatingTabBarProps extends BottomTabBarProps {
+  /** Hides the content that scrolls below the bar. */
+  hasBackdrop: boolean;
+}
+
 export function FloatingTabBar({
   state,
   navigation,
-}: BottomTabBarProps): ReactElement | null {
+  hasBackdrop,
+}: FloatingTabBarProps): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
   const bottom = useTabBarOffset();
@@ -36,44 +42,58 @@ export function FloatingTabBar({
     return null;
   }
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accent' : 'mutedText';
-        const Icon = tabIcons[route.name as keyof MainTabParams];
-        return (
-          <TouchTarget
-            key={route.key}
-            role="tab"
-            label={route.name}
-            aria-selected={isSelected}
-            onPress={() => {
-              navigation.emit({
-                type: 'tabPress',
-                target: route.key,
-                canPreventDefault: true,
-              });
-              navigation.navigate(route.name);
-            }}
-            style={[styles.tab, isSelected && styles.selected]}
-          >
-            <Icon size={22} color={colors[color]} />
-            <ThemedText
-              variant="tag"
-              color={color}
-              maxFontSizeMultiplier={1.1}
-              numberOfLines={1}
+    <>
+      {hasBackdrop && (
+        <View
+          style={[styles.backdrop, { height: bottom + sizes.tabBarHeight / 2 }]}
+        />
+      )}
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+          const color = isSelected ? 'accent' : 'mutedText';
+          const Icon = tabIcons[route.name as keyof MainTabParams];
+          return (
+            <TouchTarget
+              key={route.key}
+              role="tab"
+              label={route.name}
+              aria-selected={isSelected}
+              onPress={() => {
+                navigation.emit({
+                  type: 'tabPress',
+                  target: route.key,
+                  canPreventDefault: true,
+                });
+                navigation.navigate(route.name);
+              }}
+              style={[styles.tab, isSelected && styles.selected]}
             >
-              {route.name}
-            </ThemedText>
-          </TouchTarget>
-        );
-      })}
-    </View>
+              <Icon size={22} color={colors[color]} />
+              <ThemedText
+                variant="tag"
+                color={color}
+                maxFontSizeMultiplier={1.1}
+                numberOfLines={1}
+              >
+                {route.name}
+              </ThemedText>
+            </TouchTarget>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  backdrop: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     position: 'absolute',
     left: spacing.lg,

@@ -24,7 +24,7 @@ function ThemedTabBar(props: BottomTabBarProps): ReactElement {
     hasAccess && props.state.routes[props.state.index]?.name === 'Scan';
   return (
     <ThemeOverrideContext value={isOverCamera ? darkTheme : null}>
-      <FloatingTabBar {...props} />
+      <FloatingTabBar {...props} hasBackdrop={!isOverCamera} />
     </ThemeOverrideContext>
   );
 }
