@@ -21,13 +21,9 @@ function findUnpairedIndexes(text: string): number[] {
   return [...unpairedIndexes, ...openIndexes];
 }
 
-/** Returns the index after which at most itemCount comma-separated items lie. */
+/** Returns the index at which the last itemCount items of text start. */
 function findTailIndex(text: string, itemCount: number): number {
-  let index = text.length;
-  for (let count = 0; count < itemCount && index > 0; count++) {
-    index = text.lastIndexOf(',', index - 1);
-  }
-  return index;
+  return text.length - text.split(/[,\n]/).slice(-itemCount).join(',').length;
 }
 
 /**
@@ -40,7 +36,8 @@ export function balanceBrackets(text: string): string {
     return text;
   }
   const unpairedIndexes = new Set(findUnpairedIndexes(text));
-  const tailIndex = findTailIndex(text, MAX_UNCLOSED_ITEM_COUNT);
+  const tailIndex =
+    unpairedIndexes.size > 0 ? findTailIndex(text, MAX_UNCLOSED_ITEM_COUNT) : 0;
   let depth = 0;
   const balanced = text.replace(BRACKET, (bracket, index: number) => {
     const isUnpaired = unpairedIndexes.has(index);
@@ -87,7 +84,10 @@ export function splitOutsideBrackets(
  * Separates balanced text into the contents of its outermost brackets and the
  * texts around them: "a (b) c" gives outerTexts [a, c] and innerTexts [b].
  */
-export function separateBrackets(text: string) {
+export function separateBrackets(text: string): {
+  outerTexts: string[];
+  innerTexts: string[];
+} {
   const outerTexts: string[] = [];
   const innerTexts: string[] = [];
   let depth = 0;

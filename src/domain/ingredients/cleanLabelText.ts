@@ -25,6 +25,8 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/ \n ?|\n /g, '\n'],
   // Catalogue text often has a comma in place of the ampersand of "FD&C".
   [/\b(f?d), c\b/gi, '$1&C'],
+  // "+/-" introduces colourants that only some shades hold.
+  [/\((?:\+ ?\/ ?-|±)\)|(?:\+ ?\/ ?-|±)(?! ?\d)/g, ' may contain '],
   // List markers: "- water", "2. glycerin".
   [/^(?:-(?=[ a-z])|\d{1,3}[.)] ) ?/gim, ''],
   // Line-break hyphens: "myris-\ntate" loses its hyphen, "PEG-\n100" keeps it.

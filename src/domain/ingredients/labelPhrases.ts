@@ -59,7 +59,7 @@ const SENTENCE_MARKERS = [
 
 /** Other parts of a label, which last until the next ingredient heading. */
 const SECTION_MARKERS = [
-  '(?<!(?:all|multi)[ -]?)purposes?\\b|uses\\b|directions?\\b|how to use|instructions?\\b|(?:use|usage|storage|benefits) ?:|mode d.emploi|conseils? d.utilisation|modo de (?:uso|empleo)|anwendung',
+  '(?<!(?:all|multi)[ -]?)purposes?\\b|uses\\b|directions?\\b|how to use|serving suggestions?|to (?:serve|prepare|use) ?:|instructions?\\b|(?:use|usage|storage|benefits) ?:|mode d.emploi|conseils? d.utilisation|modo de (?:uso|empleo)|anwendung',
   'warnings?\\b|caution\\b|pr[eé]cautions?\\b|for external use|if irritation|discontinue use|do not (?:use|swallow|spray|apply)|tenir hors|avoid contact|keep (?:out of|away|refrigerated|frozen|in a)|store (?:in|at|below)\\b|shake well|best before|[aà] conserver',
   'allerg(?:y|ens?) (?:advice|information|warning|statement)|allerg[eè]ne?s? ?:|for allergens',
   'nutrition(?:al)? (?:facts|information|values?)|typical values|calories:? \\d|valeurs? nutri',

@@ -46,24 +46,47 @@ function matchHead(outerTexts: readonly string[], vocabulary: Vocabulary) {
       );
 }
 
-/** Matches "milk (oat, soy)" as "oat milk" and "soy milk", if all are listed. */
+/**
+ * Matches a part that completes the head's name, as in "milk (oat)",
+ * "vegetable oils (coconut)" and "glyceryl stearate (SE)".
+ */
+function matchVariety(
+  headName: string,
+  part: string,
+  vocabulary: Vocabulary,
+): MatchResult | undefined {
+  if (headName === '' || hasBrackets(part)) {
+    return undefined;
+  }
+  const headEntry = findListedEntry(headName, vocabulary);
+  const names = [`${part} ${headName}`];
+  if (headEntry?.isGeneric) {
+    names.push(`${part} ${headName.split(' ').pop()}`);
+  }
+  if (!matchIngredient(part, vocabulary).isRecognized) {
+    names.push(`${headName} ${part}`);
+  }
+  const entries = names.flatMap(
+    name => findListedEntry(name, vocabulary) ?? [],
+  );
+  return entries[0] && createResult([entries[0]], `${headName} (${part})`);
+}
+
+/** Returns undefined unless every part is a variety of the head. */
 function matchVarieties(
   headName: string,
   parts: readonly string[],
   vocabulary: Vocabulary,
-): MatchResult | undefined {
-  const matches: IngredientMatch[] = [];
+) {
+  const varieties: MatchResult[] = [];
   for (const part of parts) {
-    const labelName = `${part} ${headName}`;
-    const entry = hasBrackets(part)
-      ? undefined
-      : findListedEntry(labelName, vocabulary);
-    if (!entry) {
+    const variety = matchVariety(headName, part, vocabulary);
+    if (!variety) {
       return undefined;
     }
-    matches.push({ entry, labelName });
+    varieties.push(variety);
   }
-  return { matches, isRecognized: true };
+  return mergeResults(varieties);
 }
 
 /** Matches "Cocos nucifera (coconut) oil" by either of its two names. */
@@ -113,12 +136,16 @@ function matchCompound(
   }
 
   const isSkincare = vocabulary.kind === 'skincare';
-  const singleName = tailName
-    ? isSkincare &&
-      matchInterruptedName(outerTexts, firstPart, head, vocabulary)
-    : matchVarieties(headName, parts, vocabulary);
-  if (singleName) {
-    return addImpliedMatches(singleName, vocabulary);
+  const interruptedName =
+    isSkincare &&
+    tailName &&
+    matchInterruptedName(outerTexts, firstPart, head, vocabulary);
+  if (interruptedName) {
+    return interruptedName;
+  }
+  const varieties = matchVarieties(tailName ? '' : headName, parts, vocabulary);
+  if (varieties) {
+    return addImpliedMatches(varieties, vocabulary);
   }
   // One name after a specific cosmetic ingredient is a synonym or its raw
   // material: "cetyl alcohol (coconut oil)".

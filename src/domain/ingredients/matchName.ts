@@ -17,6 +17,8 @@ const SYNONYM_SEPARATOR = /[/\\]|\s-\s/;
 /** The purpose or origin that may follow a name: "pectin as a thickener". */
 const TRAILING_NOTE =
   /\s(?:added )?(?:to|as|for|(?:derived |made |not )?from)\s.*/i;
+/** "Oils of coconut and olive" names coconut and olive oil. */
+const INVERTED_NAME = /^(?:essential )?(oil|extract)s? of (.+)/i;
 const MAX_NAME_LENGTH = 300;
 
 const NO_MATCH: MatchResult = { matches: [], isRecognized: false };
@@ -101,6 +103,9 @@ export function matchName(name: string, vocabulary: Vocabulary): MatchResult {
   const entry = findEntryByWords(allWords, vocabulary);
   if (entry) {
     return createResult([entry], name);
+  }
+  if (INVERTED_NAME.test(name)) {
+    return matchName(name.replace(INVERTED_NAME, '$2 $1'), vocabulary);
   }
   if (TRAILING_NOTE.test(name)) {
     return matchName(name.replace(TRAILING_NOTE, ''), vocabulary);

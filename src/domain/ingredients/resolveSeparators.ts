@@ -2,6 +2,8 @@ import { isKnownName } from './isKnownName';
 
 const DASH_SEPARATOR = / ?- (?!(?:and|or|et|und|&) )/g;
 const SLASH_SEPARATOR = / \/ /g;
+/** A line that is a name on its own, but far more often ends the one above. */
+const CONTINUATION = /\n(?:oil|extract|powder|wax|juice)$|seed\nbutter$/i;
 const MIN_DASH_COUNT = 2;
 /** "Water / Aqua / Eau" has two slashes and is one ingredient. */
 const MIN_SLASH_COUNT = 3;
@@ -27,6 +29,9 @@ function isWrappedName(before: string, after: string, isProse: boolean) {
   }
   const areBothKnown = isKnownName(before) && isKnownName(after);
   const isJoinedKnown = isKnownName(`${before} ${after}`);
+  if (isJoinedKnown && CONTINUATION.test(`${before}\n${after}`)) {
+    return true;
+  }
   return areBothKnown === isJoinedKnown ? isProse : isJoinedKnown;
 }
 

@@ -10,6 +10,7 @@ interface Candidate {
   name: string;
   normalizedName: string;
   entryKey: string;
+  isAlias: boolean;
 }
 
 const MIN_NEAR_MATCH_LENGTH = 4;
@@ -27,19 +28,19 @@ const getCandidates = memoize((vocabulary: Vocabulary): readonly Candidate[] =>
         name: name.charAt(0).toUpperCase() + name.slice(1),
         normalizedName: normalizeName(name),
         entryKey: entry.key,
-        aliasRank: Math.min(index, 1),
+        isAlias: index > 0,
       })),
     )
     .sort(
       (first, second) =>
-        first.aliasRank - second.aliasRank ||
+        Number(first.isAlias) - Number(second.isAlias) ||
         first.name.length - second.name.length,
     ),
 );
 
 /**
- * Returns at most `limit` names, one per entry. Names that start with `prefix`
- * precede names in which a later word does.
+ * Returns at most `limit` names, one per entry. Display names precede aliases;
+ * within each, names that start with `prefix` precede those with a later word that does.
  */
 export function suggestIngredientNames(
   prefix: string,
@@ -53,10 +54,11 @@ export function suggestIngredientNames(
   const candidates = getCandidates(getVocabulary(category));
   const laterWord = ` ${query}`;
   const namesByKey = new Map<string, string>();
-  for (const { entryKey, name } of [
+  const matches = [
     ...candidates.filter(item => item.normalizedName.startsWith(query)),
     ...candidates.filter(item => item.normalizedName.includes(laterWord)),
-  ]) {
+  ].sort((first, second) => Number(first.isAlias) - Number(second.isAlias));
+  for (const { entryKey, name } of matches) {
     if (!namesByKey.has(entryKey)) {
       namesByKey.set(entryKey, name);
     }

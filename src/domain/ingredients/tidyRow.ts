@@ -10,7 +10,7 @@ const LETTERS = /[a-z\u00c0-\uffff]{2}|\b[be] ?-?\d/i;
 /** Claims, footnotes and placeholders that stand between commas like a name. */
 const NON_INGREDIENT = new RegExp(
   `^(?:${[
-    '[^()]{0,40}[ -]free',
+    '[^()]{0,40}[ -]free(?: formula)?|unscented|(?:low|reduced|less|zero)(?: in)? (?:sugar|fat|salt)s?',
     '(?:no|not|sans|ohne|sin) (?!(?:salt|sugar)[ -]added .)[^()]*',
     '(?:(?:100% |certified |all )?(?:organic(?:ally grown)?|natural|fair ?trade|vegan|vegetarian|non[ -]gmo|rainforest alliance) ?){1,3}(?:certified)? ?(?:ingredients?)?',
     '(?:an? )?ingr[eé]dients?(?: (?:not|from|issus?|de|certifi|d.origine|of)[^()]*)?',

@@ -34,7 +34,7 @@ function createLoadFlag(load: number, isEstimated: boolean): Flag | null {
     ingredient: `Glycemic load ${load}`,
     points: isHigh ? HIGH_LOAD.points : MODERATE_LOAD.points,
     reason: isEstimated
-      ? `Estimated ${size} blood sugar rise`
+      ? `A ${size} sugar rise (estimated)`
       : `A ${size} blood sugar rise`,
     description: isEstimated
       ? `${definition} This figure is estimated from the carbohydrate in a serving and the type of food.`
