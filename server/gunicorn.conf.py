@@ -18,5 +18,6 @@ control_socket_disable = True
 
 
 def post_worker_init(worker: object) -> None:
-    """Imports the views at start-up, not during the first request."""
+    """Imports the views and loads the OCR models at start-up, not during the first request."""
     import_module("config.urls")
+    import_module("labels.service").get_label_reader()

@@ -1,18 +1,33 @@
 """Reads the ingredient list in a photo."""
 
-from labels.ocr.detection import detect_fragments
+from dataclasses import dataclass
+from statistics import fmean
+
 from labels.ocr.inference import OcrModels, Pixels
 from labels.ocr.page_reader import PageReader
+from labels.ocr.renditions import generate_renditions
 from labels.photo_quality import check_photo_quality
-from labels.text.extraction import IngredientList, extract_list, resembles_list
-from labels.text.normalization import create_key
+from labels.text.extraction import IngredientList, ListExtractor, resembles_list
 from labels.text.vocabulary import Vocabulary
 
 SAMPLING_INTERVAL = 3
 MIN_SAMPLED_ASPECT_RATIO = 8
 MIN_TEXT_ASPECT_RATIO = 2
 MIN_CONVINCING_COUNT = 4
-MIN_CONVINCING_KNOWN_SHARE = 0.6
+MIN_CONVINCING_KNOWN_SHARE = 0.75
+MIN_CLEAN_CONFIDENCE = 0.95
+# An inner line that is this much narrower than the widest has probably lost a part.
+MIN_CLEAN_WIDTH_RATIO = 0.6
+MIN_RELIABLE_CONFIDENCE = 0.85
+
+
+@dataclass(frozen=True)
+class Reading:
+    ingredients: list[str]
+    known_word_count: int
+    confidence: float
+    is_clean: bool
+    """Whether another rendition of the photo is unlikely to read better."""
 
 
 class LabelReader:
@@ -27,31 +42,36 @@ class LabelReader:
 
         Raises BlurredPhotoError or DarkPhotoError when a retake is likely to help.
         """
-        for fragments in detect_fragments(self._models, image):
-            page_reader = PageReader(self._models, image, fragments)
-            ingredient_list = self._find_list(page_reader)
-            if ingredient_list:
-                return ingredient_list.ingredients
-        check_photo_quality(image)
-        return []
+        readings = []
+        is_legible = False
+        for rendition in generate_renditions(self._models, image):
+            page_reader = PageReader(self._models, rendition.image, rendition.fragments)
+            if ingredient_list := self._find_list(page_reader):
+                readings.append(self._assess_list(ingredient_list, page_reader))
+                if readings[-1].is_clean:
+                    break
+            else:
+                is_legible = is_legible or page_reader.is_legible()
+        best = max(
+            readings,
+            key=lambda reading: (reading.known_word_count, reading.confidence),
+            default=None,
+        )
+        if best:
+            is_legible = best.confidence >= MIN_RELIABLE_CONFIDENCE
+        if not is_legible:
+            check_photo_quality(image)
+        return best.ingredients if best else []
 
     def _find_list(self, page_reader: PageReader) -> IngredientList | None:
         """Reads a sample of lines and those around list-like ones, and the rest only if needed."""
-        lines = page_reader.layout.lines
-        long_indices = [
-            index
-            for index, line in enumerate(lines)
-            if line.aspect_ratio >= MIN_SAMPLED_ASPECT_RATIO
-        ]
+        long_indices = page_reader.layout.find_lines(MIN_SAMPLED_ASPECT_RATIO)
         page_reader.recognize(long_indices[::SAMPLING_INTERVAL])
         self._recognize_list_neighbors(page_reader)
         ingredient_list = self._extract_complete_list(page_reader)
-        if ingredient_list is None or not is_convincing(ingredient_list):
-            page_reader.recognize(long_indices)
+        if ingredient_list is None or not self._is_convincing(ingredient_list):
             page_reader.recognize(
-                index
-                for index, line in enumerate(lines)
-                if line.aspect_ratio >= MIN_TEXT_ASPECT_RATIO
+                long_indices + page_reader.layout.find_lines(MIN_TEXT_ASPECT_RATIO)
             )
             ingredient_list = self._extract_complete_list(page_reader)
         if ingredient_list and page_reader.retry_uncertain(ingredient_list.line_indices):
@@ -69,28 +89,40 @@ class LabelReader:
             )
 
     def _extract_complete_list(self, page_reader: PageReader) -> IngredientList | None:
-        """Extracts the list, reading on until it ends before a line that has been read."""
+        """Extracts the list, reading on until the line after it has been read."""
         while True:
-            recognitions = page_reader.recognitions.values()
-            certain_words = {
-                create_key(word) for line in recognitions for word in line.certain_words
-            }
-            ingredient_list = extract_list(
-                page_reader.build_page(), self._vocabulary, certain_words
-            )
+            page, evidence = page_reader.build_page(), page_reader.collect_evidence()
+            ingredient_list = ListExtractor(page, self._vocabulary, evidence).extract_list()
             if ingredient_list is None:
                 return None
-            successor = page_reader.layout.successors.get(ingredient_list.line_indices[-1])
+            successor = page[ingredient_list.line_indices[-1]].successor
             if successor is None or not page_reader.recognize([successor]):
                 return ingredient_list
 
+    def _is_convincing(self, ingredient_list: IngredientList) -> bool:
+        """Returns whether no unread line is likely to hold a better list, or more of this one."""
+        heading = ingredient_list.heading
+        return (
+            heading is not None
+            and not (heading.is_active or heading.is_inactive or ingredient_list.is_unfinished)
+            and len(ingredient_list.ingredients) >= MIN_CONVINCING_COUNT
+            and self._vocabulary.calculate_known_share(ingredient_list.text)
+            >= MIN_CONVINCING_KNOWN_SHARE
+        )
 
-def is_convincing(ingredient_list: IngredientList) -> bool:
-    """Returns whether no unread line is likely to hold a better list or another part of this one."""
-    heading = ingredient_list.heading
-    return (
-        heading is not None
-        and not (heading.is_active or heading.is_inactive or ingredient_list.is_unfinished)
-        and len(ingredient_list.ingredients) >= MIN_CONVINCING_COUNT
-        and ingredient_list.known_share >= MIN_CONVINCING_KNOWN_SHARE
-    )
+    def _assess_list(self, ingredient_list: IngredientList, page_reader: PageReader) -> Reading:
+        indices = ingredient_list.line_indices
+        confidences = [page_reader.recognitions[index].confidence for index in indices]
+        widths = [page_reader.layout.lines[index].width for index in indices]
+        is_clean = (
+            min(confidences) >= MIN_CLEAN_CONFIDENCE
+            and all(width >= MIN_CLEAN_WIDTH_RATIO * max(widths) for width in widths[1:-1])
+            and not ingredient_list.is_unfinished
+            and not page_reader.layout.has_detached_fragment(indices)
+        )
+        return Reading(
+            ingredient_list.ingredients,
+            self._vocabulary.count_known_words(ingredient_list.text),
+            fmean(confidences),
+            is_clean,
+        )

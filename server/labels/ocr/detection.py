@@ -7,6 +7,7 @@ import cv2
 import numpy as np
 from numpy.typing import NDArray
 
+from labels.ocr.contrast import stretch_contrast
 from labels.ocr.geometry import Coordinates, TextLine, rotate_points
 from labels.ocr.inference import DETECTION_STRIDE, OcrModels, Pixels
 
@@ -76,6 +77,7 @@ def detect_components(
     resized = cv2.resize(
         image, size, interpolation=cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC
     )
+    resized = stretch_contrast(np.asarray(resized, np.uint8))
     padding = (0, -size[1] % DETECTION_STRIDE, 0, -size[0] % DETECTION_STRIDE)
     padded = cv2.copyMakeBorder(resized, *padding, cv2.BORDER_CONSTANT, value=cv2.mean(resized))
     probabilities = models.detect_text(np.asarray(padded, np.uint8))

@@ -49,6 +49,10 @@ class TextLine:
     def rotate_half_turn(self) -> "TextLine":
         return TextLine(-self.xs[::-1], -self.ys[::-1], self.height, self.angle + math.pi)
 
+    def cut(self, left: float, right: float) -> "TextLine":
+        xs = np.concatenate([[left], self.xs[(self.xs > left) & (self.xs < right)], [right]])
+        return TextLine(xs, np.interp(xs, self.xs, self.ys), self.height, self.angle)
+
     def extend(self, distance: float) -> "TextLine":
         """Lengthen both ends by `distance` along their tangents."""
         span = min(1.5 * self.height, self.width)
@@ -86,3 +90,12 @@ def rectify_line(image: Pixels, line: TextLine, horizontal_scale: float = 1.0) -
     return np.asarray(
         cv2.resize(crop, (crop_width, RECOGNITION_HEIGHT), interpolation=cv2.INTER_AREA), np.uint8
     )
+
+
+def measure_luminance(image: Pixels, line: TextLine, x: float, y: float) -> float:
+    """Returns the background luminance around a point in the upright frame of `line`."""
+    xs, ys = rotate_points(np.array([x]), np.array([y]), line.angle)
+    side_length = max(round(line.height), 1)
+    patch = cv2.getRectSubPix(image, (side_length, side_length), (float(xs[0]), float(ys[0])))
+    # The background covers more of a patch than the letters do.
+    return float(np.median(patch.mean(axis=2)))

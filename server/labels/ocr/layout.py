@@ -4,52 +4,78 @@ from dataclasses import dataclass
 
 import numpy as np
 
+from labels.ocr.columns import is_glare, split_at_gutters
 from labels.ocr.geometry import TextLine
+from labels.ocr.inference import Pixels
 
 # Distances are in text heights.
 MAX_WORD_GAP = 0.9
 MAX_JUSTIFIED_GAP = 3.0
-MAX_OCCLUDED_GAP = 12.0
+MAX_GLARE_GAP = 7.0
+MAX_OCCLUDED_GAP = 14.0
 MAX_BASELINE_OFFSET = 0.4
 MIN_LINE_PITCH = 0.45
 MAX_PARAGRAPH_PITCH = 1.7
 MAX_LINK_DISTANCE = 3.5
+
 MAX_HEIGHT_RATIO = 1.7
 
 
 @dataclass(frozen=True)
 class Layout:
-    """Lines from top to bottom. `successors` maps a line's index to the index of the line below it."""
+    """Lines from top to bottom, and for a line's index the index of the line below it."""
 
     lines: list[TextLine]
     successors: dict[int, int]
+
+    def find_lines(self, min_aspect_ratio: float) -> list[int]:
+        return [
+            index for index, line in enumerate(self.lines) if line.aspect_ratio >= min_aspect_ratio
+        ]
 
     def get_neighbors(self, index: int) -> list[int]:
         above = [source for source, target in self.successors.items() if target == index]
         return [*above, self.successors[index]] if index in self.successors else above
 
+    def has_detached_fragment(self, indices: list[int]) -> bool:
+        """Returns whether another line lies within the area of the paragraph at `indices`."""
+        first, last = self.lines[indices[0]], self.lines[indices[-1]]
+        left = min(self.lines[index].left for index in indices) - first.height
+        right = max(self.lines[index].right for index in indices) + first.height
+        return any(
+            line.left < right
+            and line.right > left
+            and first.get_y(line.left) - first.height / 2
+            < line.ys[0]
+            < last.get_y(line.left) + last.height / 2
+            for index, line in enumerate(self.lines)
+            if index not in indices and line.aspect_ratio > 2
+        )
 
-def build_layout(fragments: list[TextLine]) -> Layout:
-    lines = sorted(join_fragments(fragments), key=lambda line: float(line.ys.mean()))
+
+def build_layout(image: Pixels, fragments: list[TextLine]) -> Layout:
+    lines = split_at_gutters(image, join_fragments(image, fragments), fragments)
+    lines.sort(key=lambda line: float(line.ys.mean()))
     successors = {index: find_successor(line, lines) for index, line in enumerate(lines)}
     return Layout(
         lines, {source: target for source, target in successors.items() if target is not None}
     )
 
 
-def join_fragments(fragments: list[TextLine]) -> list[TextLine]:
+def join_fragments(image: Pixels, fragments: list[TextLine]) -> list[TextLine]:
     lines: list[TextLine] = []
     for fragment in sorted(fragments, key=lambda fragment: fragment.left):
-        candidates = [line for line in lines if is_continuation(line, fragment, fragments)]
+        candidates = [line for line in lines if is_continuation(image, line, fragment, fragments)]
         if not candidates:
             lines.append(fragment)
             continue
-        line = max(candidates, key=lambda candidate: candidate.right)
-        is_new = fragment.xs > line.right
-        xs, ys = (
-            np.concatenate([line.xs, fragment.xs[is_new]]),
-            np.concatenate([line.ys, fragment.ys[is_new]]),
+        line = min(
+            candidates,
+            key=lambda line: abs(fragment.ys[0] - line.ys[-1]) + (fragment.left - line.right) / 10,
         )
+        is_new = fragment.xs > line.right
+        xs = np.concatenate([line.xs, fragment.xs[is_new]])
+        ys = np.concatenate([line.ys, fragment.ys[is_new]])
         height = float(
             np.average([line.height, fragment.height], weights=[line.width, fragment.width])
         )
@@ -57,42 +83,50 @@ def join_fragments(fragments: list[TextLine]) -> list[TextLine]:
     return lines
 
 
-def is_continuation(line: TextLine, fragment: TextLine, fragments: list[TextLine]) -> bool:
-    """Return whether `fragment` continues `line` to the right.
+def is_continuation(
+    image: Pixels, line: TextLine, fragment: TextLine, fragments: list[TextLine]
+) -> bool:
+    """Returns whether `fragment` continues `line` to the right.
 
-    A wide gap is a gutter between columns unless the adjacent lines run across it.
+    A wide gap is a gutter between columns, unless it is glare or adjacent lines run across it.
     """
-    height = max(line, fragment, key=lambda part: part.width).height
+    height = max(line.height, fragment.height)
     gap = (fragment.left - line.right) / height
-    if (
-        not -1 < gap < MAX_OCCLUDED_GAP
-        or abs(fragment.ys[0] - line.ys[-1]) > (1 + max(gap, 0) / 3) * height
-    ):
+    offset = abs(fragment.ys[0] - line.ys[-1]) / height
+    if not -1 < gap < MAX_OCCLUDED_GAP or offset > MAX_BASELINE_OFFSET + max(gap, 0) / 3:
         return False
-    if max(line.height, fragment.height) > MAX_HEIGHT_RATIO * min(line.height, fragment.height):
+    if height > MAX_HEIGHT_RATIO * min(line.height, fragment.height):
         return False
+    if gap < MAX_WORD_GAP and offset < MAX_BASELINE_OFFSET:
+        return True
 
-    crossing_sides = set()
+    distances = find_crossing_distances(line, fragment, fragments)
+    if any(abs(distance) < MAX_PARAGRAPH_PITCH for distance in distances):
+        is_enclosed = min(distances) < 0 < max(distances)
+        if is_enclosed or gap < MAX_JUSTIFIED_GAP:
+            return True
+    return (
+        0 < gap < MAX_GLARE_GAP and offset < MAX_BASELINE_OFFSET and is_glare(image, line, fragment)
+    )
+
+
+def find_crossing_distances(
+    line: TextLine, fragment: TextLine, fragments: list[TextLine]
+) -> list[float]:
+    """Returns the signed distance of each nearby fragment that spans the gap, parallel to it."""
+    distances = []
     for other in fragments:
-        if other.left < line.right - height and other.right > fragment.left + height:
-            left_offset = (other.get_y(line.right) - line.ys[-1]) / height
-            right_offset = (other.get_y(fragment.left) - fragment.ys[0]) / height
-            if (
-                abs(left_offset) < 2 * MAX_PARAGRAPH_PITCH
-                and abs(left_offset - right_offset) < MAX_BASELINE_OFFSET
-            ):
-                crossing_sides.add((left_offset > 0, abs(left_offset) < MAX_PARAGRAPH_PITCH))
-    if len({is_below for is_below, _ in crossing_sides}) == 2 and any(
-        is_near for _, is_near in crossing_sides
-    ):
-        return True
-    if gap < MAX_JUSTIFIED_GAP and any(is_near for _, is_near in crossing_sides):
-        return True
-    return gap < MAX_WORD_GAP and abs(fragment.ys[0] - line.ys[-1]) < MAX_BASELINE_OFFSET * height
+        if other.left < line.right - line.height and other.right > fragment.left + line.height:
+            left_distance = (other.get_y(line.right) - line.ys[-1]) / line.height
+            right_distance = (other.get_y(fragment.left) - fragment.ys[0]) / line.height
+            is_parallel = abs(left_distance - right_distance) < MAX_BASELINE_OFFSET
+            if is_parallel and abs(left_distance) < MAX_LINK_DISTANCE:
+                distances.append(float(left_distance))
+    return distances
 
 
 def measure_pitch(upper: TextLine, lower: TextLine) -> float | None:
-    """Return the vertical distance from `upper` to `lower` in pixels, or None when they share no x range."""
+    """Returns the distance from `upper` down to `lower`, or None when they share no x range."""
     left, right = max(upper.left, lower.left), min(upper.right, lower.right)
     if right <= left:
         return None
@@ -101,7 +135,7 @@ def measure_pitch(upper: TextLine, lower: TextLine) -> float | None:
 
 
 def find_successor(line: TextLine, lines: list[TextLine]) -> int | None:
-    """Return the index of the leftmost line in the nearest row below `line`."""
+    """Returns the index of the line in the next row that overlaps `line` the most."""
     pitches = {}
     for index, other in enumerate(lines):
         pitch = measure_pitch(line, other)
@@ -110,7 +144,8 @@ def find_successor(line: TextLine, lines: list[TextLine]) -> int | None:
     if not pitches:
         return None
     max_pitch = min(pitches.values()) + MAX_BASELINE_OFFSET * line.height
-    return min(
-        (index for index in pitches if pitches[index] <= max_pitch),
-        key=lambda index: lines[index].left,
+    row = [index for index in pitches if pitches[index] <= max_pitch]
+    return max(
+        row,
+        key=lambda index: min(line.right, lines[index].right) - max(line.left, lines[index].left),
     )

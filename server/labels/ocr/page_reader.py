@@ -2,17 +2,23 @@
 
 from collections.abc import Iterable
 
+import numpy as np
+
+from labels.ocr.contrast import equalize_line
 from labels.ocr.ctc import Recognition
 from labels.ocr.geometry import TextLine, rectify_line
 from labels.ocr.inference import OcrModels, Pixels
 from labels.ocr.layout import build_layout, measure_pitch
+from labels.text.evidence import WordEvidence
 from labels.text.passages import PrintedLine
 
 ORIENTATION_SAMPLE_COUNT = 3
-MIN_UPRIGHT_CONFIDENCE = 0.9
+MIN_CONFIDENT_READING = 0.9
 MIN_LEGIBLE_CONFIDENCE = 0.5
-RETRY_CONFIDENCE = 0.93
-RETRY_HORIZONTAL_SCALE = 1.6
+RETRY_CONFIDENCE = 0.97
+MIN_RUNNING_TEXT_ASPECT_RATIO = 6
+MIN_CHARACTER_ASPECT_RATIO = 0.33
+RETRY_HORIZONTAL_SCALE = 1.5
 # The total length of the lines recognized for one photo, in text heights: about 7,000 characters.
 LENGTH_BUDGET = 2500
 
@@ -22,10 +28,12 @@ class PageReader:
         self._models = models
         self._image = image
         self._remaining_length = float(LENGTH_BUDGET)
-        self.layout = build_layout(fragments)
+        self.layout = build_layout(image, fragments)
         self.recognitions: dict[int, Recognition] = {}
         if self._is_upside_down():
-            self.layout = build_layout([fragment.rotate_half_turn() for fragment in fragments])
+            self.layout = build_layout(
+                image, [fragment.rotate_half_turn() for fragment in fragments]
+            )
             self.recognitions = {}
 
     def _is_upside_down(self) -> bool:
@@ -34,17 +42,13 @@ class PageReader:
         indices = indices[:ORIENTATION_SAMPLE_COUNT]
         self.recognize(indices)
         confidences = [recognition.confidence for recognition in self.recognitions.values()]
-        if max(confidences, default=1) >= MIN_UPRIGHT_CONFIDENCE:
+        if max(confidences, default=1) >= MIN_CONFIDENT_READING:
             return False
         rotated = self._recognize_lines([lines[index].rotate_half_turn() for index in indices])
         return sum(recognition.confidence for recognition in rotated) > sum(confidences)
 
-    def _recognize_lines(
-        self, lines: list[TextLine], horizontal_scale: float = 1.0
-    ) -> list[Recognition]:
-        return self._models.recognize_lines(
-            [rectify_line(self._image, line, horizontal_scale) for line in lines]
-        )
+    def _recognize_lines(self, lines: list[TextLine]) -> list[Recognition]:
+        return self._models.recognize_lines([rectify_line(self._image, line) for line in lines])
 
     def recognize(self, indices: Iterable[int]) -> list[int]:
         """Recognizes the unread lines among `indices` that fit the budget, and returns their indices."""
@@ -58,22 +62,41 @@ class PageReader:
         return unread
 
     def retry_uncertain(self, indices: Iterable[int]) -> bool:
-        """Reads uncertain lines again, stretched, which separates condensed letters.
+        """Reads uncertain lines again with even contrast, and wider if their print is condensed.
 
         Returns whether any line improved.
         """
         uncertain = [
             index for index in indices if self.recognitions[index].confidence < RETRY_CONFIDENCE
         ]
-        lines = [self.layout.lines[index] for index in uncertain]
-        retries = zip(uncertain, self._recognize_lines(lines, RETRY_HORIZONTAL_SCALE), strict=True)
+        crops = [equalize_line(self._rectify_for_retry(index)) for index in uncertain]
         improved = {
             index: retry
-            for index, retry in retries
+            for index, retry in zip(uncertain, self._models.recognize_lines(crops), strict=True)
             if retry.confidence > self.recognitions[index].confidence
         }
         self.recognitions.update(improved)
         return bool(improved)
+
+    def _rectify_for_retry(self, index: int) -> Pixels:
+        line = self.layout.lines[index]
+        is_illegible = self.recognitions[index].confidence < MIN_CONFIDENT_READING
+        is_condensed = line.aspect_ratio < MIN_CHARACTER_ASPECT_RATIO * len(
+            self.recognitions[index].text
+        )
+        return rectify_line(
+            self._image, line, RETRY_HORIZONTAL_SCALE if is_illegible or is_condensed else 1
+        )
+
+    def is_legible(self) -> bool:
+        """Returns whether the page has running text, and nearly all of it was read with confidence."""
+        long_indices = (
+            set(self.layout.find_lines(MIN_RUNNING_TEXT_ASPECT_RATIO)) & self.recognitions.keys()
+        )
+        confidences = [self.recognitions[index].confidence for index in long_indices]
+        return len(confidences) >= 2 and bool(
+            np.percentile(confidences, 25) >= MIN_CONFIDENT_READING
+        )
 
     def build_page(self) -> dict[int, PrintedLine]:
         page = {}
@@ -83,3 +106,10 @@ class PageReader:
             text = recognition.text if recognition.confidence >= MIN_LEGIBLE_CONFIDENCE else ""
             page[index] = PrintedLine(text, line.width, line.height, pitch, successor)
         return page
+
+    def collect_evidence(self) -> WordEvidence:
+        return {
+            key: frames
+            for line in self.recognitions.values()
+            for key, frames in line.evidence.items()
+        }

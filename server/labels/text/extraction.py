@@ -1,177 +1,168 @@
 """Chooses the ingredient list among all the text on a label."""
 
 import re
-from collections.abc import Iterator, Set
+from collections.abc import Iterator
 from dataclasses import dataclass
 
+from labels.text.evidence import WordEvidence
 from labels.text.list_end import OPEN_ENDINGS, find_list_end
 from labels.text.normalization import fold_text
 from labels.text.passages import Page, Passage, build_passage
-from labels.text.phrases import END_MARKER_PATTERN, Heading, count_prose_words, find_headings
-from labels.text.separators import find_separators
+from labels.text.headings import Heading, find_headings
+from labels.text.phrases import STATEMENT_PATTERN, count_prose_words
+from labels.text.separators import find_full_stops, find_separators
 from labels.text.splitting import split_ingredients
 from labels.text.vocabulary import Vocabulary
 
 MAX_INGREDIENT_COUNT = 150
 MIN_UNHEADED_COUNT = 5
-MIN_UNHEADED_KNOWN_SHARE = 0.5
-MIN_LINE_KNOWN_SHARE = 0.5
-MAX_FOREIGN_WORDS_PER_ITEM = 6
-# The dictionary is English, so of several translations the English one scores best in the app.
+MIN_KNOWN_SHARE = 0.5
+MAX_WORDS_PER_PART = 7
+# The dictionary is English, so of several translations the English one is the most useful.
 ENGLISH_HEADING_WEIGHT = 1.25
-HEADING_SCORE = 3
-UNKNOWN_ITEM_SCORE = 0.3
-NUTRIENT_AMOUNT_PATTERN = re.compile(r"\d\s*(?:m?g|kj|kcal)\b", re.IGNORECASE)
+HEADING_SCORE = 6
+UNKNOWN_WORD_SCORE = 0.2
+NUTRIENT_AMOUNT_PATTERN = re.compile(r"\d\s*(?:m?g|kj|kcal)\b(?![^(]*\))", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
 class IngredientList:
     ingredients: list[str]
-    known_count: int
     heading: Heading | None
     line_indices: list[int]
     is_unfinished: bool
     """Whether the last line ends with a separator, so the list may go on in another column."""
 
     @property
-    def known_share(self) -> float:
-        return self.known_count / len(self.ingredients)
-
-    @property
-    def score(self) -> float:
-        score = self.known_count + UNKNOWN_ITEM_SCORE * (len(self.ingredients) - self.known_count)
-        if self.heading is None or not self.heading.is_explicit:
-            return score
-        return (score + HEADING_SCORE) * (ENGLISH_HEADING_WEIGHT if self.heading.is_english else 1)
-
-    def concatenate(self, other: "IngredientList") -> "IngredientList":
-        return IngredientList(
-            self.ingredients + other.ingredients,
-            self.known_count + other.known_count,
-            self.heading,
-            self.line_indices + other.line_indices,
-            other.is_unfinished,
-        )
+    def text(self) -> str:
+        return ", ".join(self.ingredients)
 
 
 def resembles_list(line_text: str, vocabulary: Vocabulary) -> bool:
     """Returns whether one line, taken alone, could belong to an ingredient list."""
-    if find_headings(line_text):
+    if find_headings(line_text) or len(find_separators(line_text)) >= 2:
         return True
-    known_share = vocabulary.calculate_known_share(line_text)
-    if NUTRIENT_AMOUNT_PATTERN.search(line_text) and not find_separators(line_text):
-        return False
-    return known_share >= MIN_LINE_KNOWN_SHARE or len(find_separators(line_text)) >= 2
+    is_table_row = NUTRIENT_AMOUNT_PATTERN.search(line_text)
+    return not is_table_row and vocabulary.calculate_known_share(line_text) >= MIN_KNOWN_SHARE
 
 
-def extract_list(
-    page: Page, vocabulary: Vocabulary, certain_words: Set[str]
-) -> IngredientList | None:
-    candidates = list(find_candidates(page, vocabulary, certain_words))
-    combined = [append_continuation(candidate, candidates) for candidate in candidates]
-    return max(combined, key=lambda candidate: candidate.score, default=None)
+class ListExtractor:
+    def __init__(self, page: Page, vocabulary: Vocabulary, evidence: WordEvidence) -> None:
+        self._page = page
+        self._vocabulary = vocabulary
+        self._evidence = evidence
 
+    def extract_list(self) -> IngredientList | None:
+        candidates = list(self._find_headed_lists())
+        used_indices = {index for candidate in candidates for index in candidate.line_indices}
+        candidates += self._find_unheaded_lists(used_indices)
+        combined = [append_continuation(candidate, candidates) for candidate in candidates]
+        return max(combined, key=self._score_list, default=None)
 
-def find_candidates(
-    page: Page, vocabulary: Vocabulary, certain_words: Set[str]
-) -> Iterator[IngredientList]:
-    """Yields the list after each heading, then the lists in the remaining lines."""
-    used_indices: set[int] = set()
-    for index, line in sorted(page.items()):
-        if not find_headings(line.text):
-            continue
-        passage = build_passage(page, index)
-        for heading in find_headings(passage.text):
-            if heading.start < len(line.text):
-                candidate = parse_list(
-                    passage, heading.list_start, heading, vocabulary, certain_words
-                )
-                if candidate and is_plausible(candidate, vocabulary):
-                    used_indices.update([index, *candidate.line_indices])
+    def _score_list(self, candidate: IngredientList) -> float:
+        known_count = self._vocabulary.count_known_words(candidate.text)
+        score = known_count + UNKNOWN_WORD_SCORE * (len(candidate.text.split()) - known_count)
+        if candidate.heading is None or not candidate.heading.is_explicit:
+            return score
+        weight = ENGLISH_HEADING_WEIGHT if candidate.heading.is_english else 1
+        return (score + HEADING_SCORE) * weight
+
+    def _find_headed_lists(self) -> Iterator[IngredientList]:
+        for index, line in sorted(self._page.items()):
+            if not find_headings(line.text):
+                continue
+            passage = build_passage(self._page, index)
+            for heading in find_headings(passage.text):
+                is_on_line = heading.start < len(line.text)
+                if is_on_line and (
+                    candidate := self._parse_list(passage, heading.list_start, heading)
+                ):
                     yield candidate
 
-    for index, line in sorted(page.items()):
-        if index in used_indices or not resembles_list(line.text, vocabulary):
-            continue
-        passage = build_passage(page, index)
-        if marker := END_MARKER_PATTERN.search(fold_text(line.text)):
-            # The names after "may contain" or "free from" are not ingredients.
-            used_indices.update(find_statement_lines(passage, marker.end()))
-            continue
-        start = find_unheaded_start(line.text, vocabulary)
-        candidate = parse_list(passage, start, None, vocabulary, certain_words)
-        if candidate and is_plausible(candidate, vocabulary):
-            used_indices.update(candidate.line_indices)
-            yield candidate
+    def _find_unheaded_lists(self, used_indices: set[int]) -> Iterator[IngredientList]:
+        for index, line in sorted(self._page.items()):
+            if index in used_indices:
+                continue
+            passage = build_passage(self._page, index)
+            if statement := STATEMENT_PATTERN.search(fold_text(line.text)):
+                used_indices.update(find_sentence_lines(passage, statement.end()))
+                continue
+            start = self._find_unheaded_start(passage.text, len(line.text))
+            if start is not None and (candidate := self._parse_list(passage, start, None)):
+                used_indices.update(candidate.line_indices)
+                yield candidate
 
-
-def find_statement_lines(passage: Passage, offset: int) -> list[int]:
-    end = re.compile(r"[.\f]|$").search(passage.text, offset)
-    return [index for index, start in passage.line_offsets.items() if end and start < end.start()]
-
-
-def find_unheaded_start(line_text: str, vocabulary: Vocabulary) -> int:
-    """Skips an unreadable heading before a colon."""
-    prefix, colon, _ = line_text.partition(":")
-    is_heading = colon and "," not in prefix and not vocabulary.calculate_known_share(prefix)
-    return len(prefix) + 1 if is_heading else 0
-
-
-def parse_list(
-    passage: Passage,
-    start: int,
-    heading: Heading | None,
-    vocabulary: Vocabulary,
-    certain_words: Set[str],
-) -> IngredientList | None:
-    end = start + find_list_end(passage.text[start:], vocabulary)
-    text = passage.text[start:end]
-    ingredients = split_ingredients(text, vocabulary, certain_words)[:MAX_INGREDIENT_COUNT]
-    if not ingredients:
+    def _find_unheaded_start(self, text: str, line_length: int) -> int | None:
+        """Returns where names start on the first line, past a sentence or an unreadable heading."""
+        line_text = text[:line_length]
+        boundaries = [*find_full_stops(line_text), *re.finditer(":", line_text)]
+        for start in [0, *sorted(boundary.end() for boundary in boundaries)]:
+            rest = line_text[start:]
+            first_item = re.split(r"[,:]", rest)[0]
+            is_heading = rest.startswith(
+                f"{first_item}:"
+            ) and not self._vocabulary.count_known_words(first_item)
+            is_known = self._vocabulary.calculate_known_share(rest) >= MIN_KNOWN_SHARE
+            if is_known and not is_heading and not count_prose_words(rest):
+                return start
         return None
-    return IngredientList(
-        ingredients,
-        known_count=sum(map(vocabulary.is_known_name, ingredients)),
-        heading=heading,
-        line_indices=[index for index, offset in passage.line_offsets.items() if offset < end],
-        is_unfinished=text.rstrip().endswith(OPEN_ENDINGS),
-    )
 
-
-def is_plausible(candidate: IngredientList, vocabulary: Vocabulary) -> bool:
-    text = ", ".join(candidate.ingredients)
-    item_count = len(candidate.ingredients)
-    if (
-        count_prose_words(text) > item_count / 3
-        or len(NUTRIENT_AMOUNT_PATTERN.findall(text)) > item_count / 2 + 1
-    ):
-        return False
-    if candidate.heading is None or not candidate.heading.is_explicit:
-        return (
-            item_count >= MIN_UNHEADED_COUNT and candidate.known_share >= MIN_UNHEADED_KNOWN_SHARE
+    def _parse_list(
+        self, passage: Passage, start: int, heading: Heading | None
+    ) -> IngredientList | None:
+        end = start + find_list_end(passage.text[start:], self._vocabulary)
+        text = passage.text[start:end]
+        candidate = IngredientList(
+            split_ingredients(text, self._vocabulary, self._evidence)[:MAX_INGREDIENT_COUNT],
+            heading,
+            line_indices=[index for index, offset in passage.line_offsets.items() if offset < end],
+            is_unfinished=text.rstrip().endswith(OPEN_ENDINGS),
         )
-    has_short_items = len(text.split()) <= MAX_FOREIGN_WORDS_PER_ITEM * (item_count + 1)
-    return (
-        has_short_items
-        or vocabulary.calculate_known_share(text) >= MIN_LINE_KNOWN_SHARE
-        or item_count >= 3
-    )
+        return candidate if candidate.ingredients and self._is_plausible(candidate) else None
+
+    def _is_plausible(self, candidate: IngredientList) -> bool:
+        text, item_count = candidate.text, len(candidate.ingredients)
+        part_count = len(find_separators(text)) + 1
+        if count_prose_words(text) > part_count / 3:
+            return False
+        if candidate.heading and candidate.heading.is_explicit:
+            # The list may be in a language that the dictionary lacks.
+            has_short_parts = len(text.split()) <= MAX_WORDS_PER_PART * (part_count + 1)
+            return (
+                has_short_parts or self._vocabulary.calculate_known_share(text) >= MIN_KNOWN_SHARE
+            )
+        known_count = sum(
+            self._vocabulary.is_known_name(item)
+            or self._vocabulary.calculate_known_share(item) == 1
+            for item in candidate.ingredients
+        )
+        return (
+            max(item_count, part_count - 2) >= MIN_UNHEADED_COUNT
+            and known_count >= MIN_KNOWN_SHARE * item_count
+            and len(NUTRIENT_AMOUNT_PATTERN.findall(text)) <= item_count / 3
+        )
 
 
-def append_continuation(
-    candidate: IngredientList, candidates: list[IngredientList]
-) -> IngredientList:
+def find_sentence_lines(passage: Passage, offset: int) -> list[int]:
+    """Returns the indices of the lines up to the end of the sentence that holds `offset`."""
+    end = offset + len(re.split(r"[.\f]", passage.text[offset:])[0])
+    return [index for index, start in passage.line_offsets.items() if start < end]
+
+
+def append_continuation(first: IngredientList, candidates: list[IngredientList]) -> IngredientList:
     """Appends the inactive ingredients to the active ones, or a second column to the first."""
-    for other in candidates:
-        if other is candidate:
-            continue
-        if (
-            candidate.heading
-            and candidate.heading.is_active
-            and other.heading
-            and not other.heading.is_active
-        ):
-            return candidate.concatenate(other)
-        if candidate.heading and candidate.is_unfinished and other.heading is None:
-            return candidate.concatenate(other)
-    return candidate
+    if first.heading is None:
+        return first
+    for second in candidates:
+        is_inactive_part = (
+            first.heading.is_active and second.heading and not second.heading.is_active
+        )
+        is_next_column = first.is_unfinished and second.heading is None
+        if is_inactive_part or is_next_column:
+            return IngredientList(
+                first.ingredients + second.ingredients,
+                first.heading,
+                first.line_indices + second.line_indices,
+                second.is_unfinished,
+            )
+    return first

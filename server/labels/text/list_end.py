@@ -2,24 +2,25 @@
 
 import re
 
-from labels.text.brackets import mask_brackets, pair_brackets
-from labels.text.normalization import fold_text
-from labels.text.passages import LINE_BREAK, PARAGRAPH_BREAK
+from labels.text.brackets import mask_brackets
+from labels.text.headings import find_headings
+from labels.text.normalization import create_key, fold_text, split_keys
+from labels.text.passages import PARAGRAPH_BREAK
 from labels.text.phrases import (
     COLORANT_CLAUSE_PATTERN,
     END_MARKER_PATTERN,
     MINOR_INGREDIENT_CLAUSE_PATTERN,
     count_prose_words,
-    find_headings,
 )
 from labels.text.separators import BULLETS, find_full_stops, find_separators
 from labels.text.vocabulary import Vocabulary
 
-LOOKAHEAD_LENGTH = 70
+CLAUSE_PATTERNS = (COLORANT_CLAUSE_PATTERN, MINOR_INGREDIENT_CLAUSE_PATTERN)
+LOOKAHEAD_LENGTH = 90
 MIN_CONTINUATION_KNOWN_SHARE = 0.6
-MAX_PROSE_KNOWN_SHARE = 0.35
+MAX_OTHER_TEXT_KNOWN_SHARE = 0.35
 OPEN_ENDINGS = tuple(f",;:-–/&({BULLETS}")
-FOOTNOTE_PATTERN = re.compile(r"(?:(?<=[\n\f])|(?<=\.)\s*)\(?[*†‡°¹]+\)?\s*=?\s*(?=[^\W\d])")
+FOOTNOTE_PATTERN = re.compile(r"(?:(?<=[\n\f])|(?<=\.)\s*)\(?[*†‡°]+\)?\s*=?\s*(?=[^\W\d])")
 
 
 def find_list_end(text: str, vocabulary: Vocabulary) -> int:
@@ -30,13 +31,18 @@ def find_list_end(text: str, vocabulary: Vocabulary) -> int:
     line_breaks = {match.start() for match in re.finditer(r"[\n\f]", masked_text)}
     for index in sorted(full_stops | line_breaks):
         before, after = text[:index].rstrip(), text[index + 1 :].lstrip()
-        if not before:
+        if (
+            not before
+            or not after
+            or any(pattern.match(fold_text(after)) for pattern in CLAUSE_PATTERNS)
+        ):
             continue
-        is_open = before.endswith(OPEN_ENDINGS) or before.endswith(".")
+        is_open = before.endswith((*OPEN_ENDINGS, "."))
         if index in full_stops or (text[index] == PARAGRAPH_BREAK and not is_open):
-            if not continues_list(before, after, vocabulary):
-                return index
-        elif starts_other_text(before, after, is_open, vocabulary):
+            is_end = not continues_list(before, after, vocabulary)
+        else:
+            is_end = starts_other_text(before, after, is_open, vocabulary)
+        if is_end:
             return index
     return len(text)
 
@@ -44,12 +50,12 @@ def find_list_end(text: str, vocabulary: Vocabulary) -> int:
 def find_end_marker(text: str, vocabulary: Vocabulary) -> int:
     """Returns the offset of the first phrase that no ingredient list continues past."""
     folded_text = fold_text(text)
-    for pattern in (COLORANT_CLAUSE_PATTERN, MINOR_INGREDIENT_CLAUSE_PATTERN):
+    for pattern in CLAUSE_PATTERNS:
         folded_text = pattern.sub(lambda clause: "_" * len(clause.group()), folded_text)
     masked_text = mask_brackets(folded_text)
     offsets = [len(text)]
     offsets += [
-        heading.prefix_start
+        heading.qualifier_start
         for heading in find_headings(text)
         if heading.is_explicit and masked_text[heading.start] != "_"
     ]
@@ -67,11 +73,10 @@ def find_end_marker(text: str, vocabulary: Vocabulary) -> int:
 
 
 def is_inside_ingredient(text: str, offset: int) -> bool:
-    """Returns whether a marker such as "contains" is a lower-case word in the middle of an item."""
-    before = text[:offset].rstrip()
-    if before.endswith("(") and len(before) - 1 in pair_brackets(text)[1]:
-        return True
-    return text[offset].islower() and before[-1:].isalpha() and text[offset - 1] == " "
+    """Returns whether a marker such as "contains" is in the middle of an item."""
+    before = text[:offset]
+    is_mid_sentence = text[offset].islower() and re.search(r"[^\W\d] $", before) is not None
+    return is_mid_sentence or before.rstrip().endswith("(")
 
 
 def get_first_item(text: str) -> str:
@@ -81,39 +86,49 @@ def get_first_item(text: str) -> str:
     return text[: min([*offsets, LOOKAHEAD_LENGTH])].split(PARAGRAPH_BREAK)[0]
 
 
+def get_last_item(text: str) -> str:
+    boundaries = [*find_separators(text), *find_full_stops(text)]
+    return text[max((boundary.end() for boundary in boundaries), default=0) :]
+
+
+def is_wrapped_name(before: str, after: str, vocabulary: Vocabulary) -> bool:
+    """Returns whether the words on both sides of a break belong to one word or one name."""
+    pair = (*split_keys(before)[-1:], *split_keys(after)[:1])
+    return pair in vocabulary.word_pairs or create_key("".join(pair)) in vocabulary.words
+
+
 def continues_list(before: str, after: str, vocabulary: Vocabulary) -> bool:
     """Returns whether `after` holds more ingredients although a sentence or paragraph ended."""
-    if MINOR_INGREDIENT_CLAUSE_PATTERN.match(fold_text(after)):
-        return True
-    if COLORANT_CLAUSE_PATTERN.match(fold_text(after)):
-        return True
     first_item = get_first_item(after)
     if count_prose_words(first_item):
         return False
-    if after[:1].islower() or after[:1] in (",", "("):
+    if after[0].islower() or after[0] in ",(" or is_wrapped_name(before, after, vocabulary):
+        return True
+    if any(map(vocabulary.is_known_name, (first_item, first_item.split("\n")[0]))):
         return True
     lookahead = after[:LOOKAHEAD_LENGTH].split(PARAGRAPH_BREAK)[0]
-    if vocabulary.is_known_name(first_item) or vocabulary.is_known_name(first_item.split("\n")[0]):
-        return True
-    is_followed_by_items = len(first_item) < len(lookahead.rstrip(" .\n"))
-    known_share = vocabulary.calculate_known_share(lookahead)
-    if is_followed_by_items:
-        return known_share >= MIN_CONTINUATION_KNOWN_SHARE and not count_prose_words(lookahead)
-    # The rest of a name that was wrapped onto the next line.
-    last_item = re.split(r"[,;.]", before)[-1]
-    return vocabulary.is_known_name(f"{last_item} {first_item}")
+    uses_full_stops = len(find_full_stops(before)) >= len(find_separators(before))
+    is_followed_by_item = after[len(first_item) :][:1] != "." or uses_full_stops
+    return (
+        is_followed_by_item
+        and len(first_item) < len(lookahead.rstrip())
+        and vocabulary.calculate_known_share(lookahead) >= MIN_CONTINUATION_KNOWN_SHARE
+        and not count_prose_words(lookahead)
+    )
 
 
 def starts_other_text(before: str, after: str, is_open: bool, vocabulary: Vocabulary) -> bool:
     """Returns whether the line `after` a plain line break is clearly not part of the list."""
-    next_line = after.replace(PARAGRAPH_BREAK, LINE_BREAK).split(LINE_BREAK)[0]
-    known_share = vocabulary.calculate_known_share(next_line)
-    if count_prose_words(get_first_item(next_line)) and known_share < MIN_CONTINUATION_KNOWN_SHARE:
-        return True
-    if is_open or next_line[:1].islower() or find_separators(next_line):
+    next_line = after.splitlines()[0]
+    lookahead = after[: len(next_line) + LOOKAHEAD_LENGTH]
+    known_share = max(map(vocabulary.calculate_known_share, (next_line, lookahead)))
+    first_item = get_first_item(next_line)
+    if count_prose_words(first_item):
+        return known_share < MIN_CONTINUATION_KNOWN_SHARE or not find_separators(next_line)
+    if is_open or next_line[0].islower() or is_wrapped_name(before, after, vocabulary):
         return False
-    last_item = re.split(rf"[,;{BULLETS}]|\s-\s", before)[-1]
-    lookahead_share = vocabulary.calculate_known_share(after[: len(next_line) + LOOKAHEAD_LENGTH])
-    return max(known_share, lookahead_share) < MAX_PROSE_KNOWN_SHARE and vocabulary.is_known_name(
-        last_item
-    )
+    is_list_known = vocabulary.calculate_known_share(before) >= MIN_CONTINUATION_KNOWN_SHARE
+    is_name_complete = vocabulary.is_known_name(get_last_item(before))
+    if not find_separators(lookahead) and len(first_item.split()) > 2:
+        return is_name_complete and not vocabulary.is_known_name(first_item)
+    return is_list_known and is_name_complete and known_share < MAX_OTHER_TEXT_KNOWN_SHARE

@@ -22,6 +22,11 @@ def split_words(text: str) -> list[str]:
     return WORD_PATTERN.findall(fold_text(text))
 
 
+def split_keys(text: str) -> list[str]:
+    """Returns the key of each word."""
+    return WORD_PATTERN.findall(fold_text(text).translate(CONFUSABLE_CHARACTERS))
+
+
 def create_key(text: str) -> str:
     """Returns a form that ignores case, accents, punctuation, spaces and confusable characters."""
-    return "".join(split_words(text)).translate(CONFUSABLE_CHARACTERS)
+    return "".join(split_keys(text))

@@ -1,18 +1,24 @@
 """Corrects misread words against the vocabulary, and keeps unknown words as they were read."""
 
 import re
-from collections.abc import Set
 
 from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
 
+from labels.text.evidence import WordEvidence, calculate_log_likelihood
 from labels.text.normalization import WORD_PATTERN, create_key, fold_text
 from labels.text.vocabulary import Vocabulary
 
 MIN_CORRECTABLE_LENGTH = 4
-MIN_CONTEXT_FREE_LENGTH = 7
-CHARACTERS_PER_EDIT = 5
-MAX_EDIT_COUNT = 3
+CHARACTERS_PER_EDIT = 4
+MAX_EDIT_COUNT = 4
+MAX_CANDIDATE_COUNT = 6
+# Natural logarithms of likelihood ratios. A known word earns 1 per character, up to the maximum.
+MAX_KNOWN_WORD_BONUS = 6
+CONTEXT_BONUS = 2
+UNOBSERVED_EDIT_COST = 7
+MIN_SCORE_MARGIN = 1
+MIN_JOINED_BOUNDARY_LOG_ODDS = 1
 WRAPPED_WORD_PATTERN = re.compile(r"([^\W_]+)([-‐–.]?)[\n\f](?=([^\W_]+))")
 ADJACENT_WORDS_PATTERN = re.compile(r"([^\W\d_]+) (?=([^\W\d_]+))")
 COLOR_INDEX_PATTERN = re.compile(r"\bC\.?[Il1i]\.? ?([\dOo]{5})\b")
@@ -36,11 +42,11 @@ def join_wrapped_words(text: str, vocabulary: Vocabulary) -> str:
     return WRAPPED_WORD_PATTERN.sub(join, text)
 
 
-def correct_spelling(text: str, vocabulary: Vocabulary, certain_words: Set[str]) -> str:
+def correct_spelling(text: str, vocabulary: Vocabulary, evidence: WordEvidence) -> str:
     """Returns `text` with misread words corrected.
 
-    A word whose key is in `certain_words` was read without doubt, so it is never replaced by a
-    similar one: "sulfite" is one letter from "sulfate".
+    A word is replaced only when the recognizer found the replacement almost as likely. Spelling
+    alone cannot decide: "sulfite" is one letter from "sulfate".
     """
     text = COLOR_INDEX_PATTERN.sub(lambda code: f"CI {code[1].upper().replace('O', '0')}", text)
     text = NUMBER_PATTERN.sub(lambda number: number.group().replace("O", "0"), text)
@@ -51,12 +57,9 @@ def correct_spelling(text: str, vocabulary: Vocabulary, certain_words: Set[str])
         key = keys[index]
         if len(key) < MIN_CORRECTABLE_LENGTH or sum(map(str.isdigit, word.group())) > 1:
             continue
-        if key in vocabulary.words:
-            correction = [key]
-        else:
-            correction = split_joined_words(key, vocabulary)
-        if not correction and key not in certain_words:
-            correction = find_nearest_word(key, keys[index - 1], keys[index + 1], vocabulary)
+        correction = split_joined_words(key, vocabulary) or find_nearest_word(
+            keys[index - 1 : index + 2], vocabulary, evidence
+        )
         spelling = " ".join(vocabulary.words[part] for part in correction)
         if correction and spelling != word.group().lower():
             keys[index] = correction[0]
@@ -78,6 +81,8 @@ def join_broken_words(text: str, vocabulary: Vocabulary) -> str:
 
 def split_joined_words(key: str, vocabulary: Vocabulary) -> list[str]:
     """Returns the fewest word keys that spell `key`, each pair of which is plausible, or none."""
+    if key in vocabulary.words:
+        return [key]
     splits: dict[int, list[str]] = {0: []}
     for end in range(1, len(key) + 1):
         candidates = [
@@ -95,30 +100,40 @@ def can_be_adjacent(left_key: str, right_key: str, vocabulary: Vocabulary) -> bo
     if (left_key, right_key) in vocabulary.word_pairs:
         return True
     is_long = min(len(left_key), len(right_key)) >= MIN_CORRECTABLE_LENGTH
-    return is_long and vocabulary.estimate_boundary_probability(left_key, right_key) > 0.9
+    return (
+        is_long
+        and vocabulary.skincare.estimate_boundary_log_odds(left_key, right_key)
+        > MIN_JOINED_BOUNDARY_LOG_ODDS
+    )
 
 
-def find_nearest_word(
-    key: str, previous_key: str, next_key: str, vocabulary: Vocabulary
-) -> list[str]:
-    """Returns the key of the one word that is clearly nearest to `key`, or nothing."""
+def find_nearest_word(keys: list[str], vocabulary: Vocabulary, evidence: WordEvidence) -> list[str]:
+    """Returns the key of the one word that clearly explains the middle of three keys, or nothing."""
+    previous_key, key, next_key = keys
+    frames = evidence.get(key)
     max_distance = min(1 + len(key) // CHARACTERS_PER_EDIT, MAX_EDIT_COUNT)
     matches = process.extract(
         key,
         vocabulary.words.keys(),
         scorer=Levenshtein.distance,
         score_cutoff=max_distance,
-        limit=None,
+        limit=MAX_CANDIDATE_COUNT,
     )
-    costs = {}
+    scores = {}
     for word, distance, _ in matches:
+        if frames is None:
+            log_ratio = -UNOBSERVED_EDIT_COST * distance
+        else:
+            log_ratio = calculate_log_likelihood(frames, word) - calculate_log_likelihood(
+                frames, key
+            )
         fits_context = bool({(previous_key, word), (word, next_key)} & vocabulary.word_pairs)
-        if fits_context:
-            costs[word] = distance - 1.5
-        elif distance < max_distance and len(word) >= MIN_CONTEXT_FREE_LENGTH:
-            costs[word] = distance
-    nearest = [word for word, cost in costs.items() if cost == min(costs.values())]
-    return nearest if len(nearest) == 1 else []
+        scores[word] = (
+            log_ratio + min(len(word), MAX_KNOWN_WORD_BONUS) + CONTEXT_BONUS * fits_context
+        )
+    best_score = max(scores.values(), default=0)
+    nearest = [word for word, score in scores.items() if score > best_score - MIN_SCORE_MARGIN]
+    return nearest if best_score > 0 and len(nearest) == 1 else []
 
 
 def respell_word(word: str, spelling: str) -> str:

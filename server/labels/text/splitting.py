@@ -1,12 +1,17 @@
 """Splits the text of an ingredient list into its top-level ingredients."""
 
 import re
-from collections.abc import Set
 
 from labels.text.brackets import balance_brackets, mask_brackets
-from labels.text.normalization import create_key, fold_text
+from labels.text.evidence import WordEvidence
+from labels.text.normalization import fold_text
 from labels.text.phrases import COLORANT_CLAUSE_PATTERN, MINOR_INGREDIENT_CLAUSE_PATTERN
-from labels.text.segmentation import split_final_conjunction, split_food_item, split_skincare_item
+from labels.text.segmentation import (
+    FOOD_WEIGHTS,
+    SKINCARE_WEIGHTS,
+    segment_item,
+    split_final_conjunction,
+)
 from labels.text.separators import BULLETS, find_full_stops, find_separators
 from labels.text.spelling import correct_spelling, join_wrapped_words
 from labels.text.vocabulary import Vocabulary
@@ -17,19 +22,22 @@ FOOTNOTE_MARK_PATTERN = re.compile(r"[*†‡°^]+")
 LEADING_CONJUNCTION_PATTERN = re.compile(r"^(?:and|&|et)\s+", re.IGNORECASE)
 # A formula or batch code after the last ingredient, such as "[PR-0000919]".
 TRAILING_CODE_PATTERN = re.compile(
-    r"\s*[(\[<](?!C[Il]|E ?\d|INS)[A-Z]{1,5}[-.# ]*\d{4}[^()\[\]]*[)\]>]$"
+    r"\s*[(\[<](?!C\.?[Il]|E ?\d|INS)[^()\[\]]{0,14}\d{5}[^()\[\]]{0,8}[)\]>]$"
 )
 
 
-def split_ingredients(text: str, vocabulary: Vocabulary, certain_words: Set[str]) -> list[str]:
+def split_ingredients(text: str, vocabulary: Vocabulary, evidence: WordEvidence) -> list[str]:
     text = remove_clauses(join_wrapped_words(text, vocabulary))
-    text = correct_spelling(text, vocabulary, certain_words)
+    text = correct_spelling(text, vocabulary, evidence)
     items = [item for item in split_at_separators(text) if is_ingredient(item, vocabulary)]
     if not items:
         return []
     items[-1] = TRAILING_CODE_PATTERN.sub("", items[-1])
-    split_item = split_skincare_item if is_skincare_list(text, vocabulary) else split_food_item
-    items = [part for item in items for part in split_item(item, vocabulary)]
+    if vocabulary.is_skincare_text(text):
+        names, weights = vocabulary.skincare, SKINCARE_WEIGHTS
+    else:
+        names, weights = vocabulary.food, FOOD_WEIGHTS
+    items = [part for item in items for part in segment_item(item, names, weights)]
     if len(items) > 1:
         items[-1:] = split_final_conjunction(items[-1], vocabulary)
     return [format_item(item) for item in items if is_ingredient(item, vocabulary)]
@@ -52,22 +60,11 @@ def split_at_separators(text: str) -> list[str]:
     for start, end in [*sorted(spans), (len(text), len(text))]:
         item = FOOTNOTE_MARK_PATTERN.sub("", text[item_start:start]).strip(EDGE_CHARACTERS)
         item_start = end
-        if items and item.startswith("(") and item.endswith(")"):
+        if items and re.fullmatch(r"\(_*\)", mask_brackets(item)):
             items[-1] += f" {item}"
         elif item:
             items.append(balance_brackets(item))
     return items
-
-
-def is_skincare_list(text: str, vocabulary: Vocabulary) -> bool:
-    """Returns whether more runs of one to three words name skincare than food ingredients."""
-    words = text.split()
-    keys = {
-        create_key("".join(words[start : start + count]))
-        for start in range(len(words))
-        for count in (1, 2, 3)
-    }
-    return len(keys & vocabulary.skincare_entries.keys()) > len(keys & vocabulary.food_keys)
 
 
 def is_ingredient(item: str, vocabulary: Vocabulary) -> bool:
