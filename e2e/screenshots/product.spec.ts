@@ -101,6 +101,8 @@ test('editing', async ({ app, page, takeScreenshot }) => {
   await app.launch('label-product');
   await openRecentProduct(app, page, 'Scanned label');
   await app.pressButton('Log it');
+  await app.restart();
+  await openRecentProduct(app, page, 'Scanned label');
   await app.pressButton('Edit ingredients');
   await takeScreenshot('product-edit');
 

@@ -66,17 +66,20 @@ function FlagLine({ flag, onPress }: { flag: Flag; onPress(): void }) {
 
 interface BreakdownSectionProps {
   group: FlagGroup;
+  /** In an unrated result, a section without flags proves nothing. */
+  isUnrated: boolean;
   onSelectFlag(flag: Flag): void;
 }
 
 export function BreakdownSection({
   group: { category, flags, points },
+  isUnrated,
   onSelectFlag,
 }: BreakdownSectionProps): ReactElement {
   const isLargeText = useIsLargeText();
   const { label, icon } = flagCategoryAppearances[category];
   const hasFlags = flags.length > 0;
-  const emptyText = 'None found';
+  const emptyText = isUnrated ? 'Can’t tell' : 'None found';
   const summary = hasFlags
     ? `minus ${formatCount(points, 'point')}`
     : emptyText;

@@ -174,7 +174,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginBottom: -spacing.sm,
+    paddingVertical: 6,
+    marginBottom: -6,
   },
   linkText: { flex: 1 },
 });

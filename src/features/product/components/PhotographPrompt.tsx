@@ -6,7 +6,6 @@ import { ActionButton } from '../../../components/ActionButton';
 import { IconTile } from '../../../components/IconTile';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
-import { formatBarcode } from '../../../domain/barcodes/formatBarcode';
 import { spacing } from '../../../theme/dimensions';
 
 interface PhotographPromptProps {
@@ -39,7 +38,7 @@ export function PhotographPrompt({
             We don’t know this one yet
           </ThemedText>
           <ThemedText variant="secondary" color="mutedText" isNumeric>
-            Barcode {formatBarcode(barcode)}
+            Barcode {barcode}
           </ThemedText>
         </View>
       </View>

@@ -92,11 +92,16 @@ export function ProductScoreCard({
           role="heading"
           variant={isNameCompact ? 'section' : 'heading'}
           weight="bold"
+          numberOfLines={isLargeText ? undefined : 3}
           style={styles.shrinkable}
         >
           {product.name}
         </ThemedText>
-        {onEditDetails && <Pencil size={16} color={colors.accent} />}
+        {onEditDetails && (
+          <View>
+            <Pencil size={16} color={colors.accent} />
+          </View>
+        )}
       </View>
     </View>
   );

@@ -12,7 +12,7 @@ import { formatRecognizedCount } from '../flagPresentation';
 function describeUnrated(result: ScoreResult): string {
   return result.ingredients.length === 0
     ? 'There are no ingredients to go on yet. Add them from the label to get a score.'
-    : 'That’s too few for a fair score. Check the spelling and the category, and the score will appear.';
+    : 'That’s too few for a fair score. Check the spelling in Edit ingredients, and that the category is right.';
 }
 
 function describeUnflagged(result: ScoreResult): string {
@@ -31,6 +31,7 @@ export function ResultExplanation({
   if (!isUnrated && result.flags.length > 0) {
     return null;
   }
+  const unknownRows = result.ingredients.filter(row => !row.isRecognized);
   return (
     <SurfaceCard style={styles.card}>
       <View style={styles.header}>
@@ -50,6 +51,16 @@ export function ResultExplanation({
       <ThemedText variant="secondary">
         {isUnrated ? describeUnrated(result) : describeUnflagged(result)}
       </ThemedText>
+      {unknownRows.length > 0 && (
+        <View style={styles.unknown}>
+          <ThemedText variant="secondary" weight="semibold">
+            Not recognised
+          </ThemedText>
+          <ThemedText variant="secondary" color="mutedText" numberOfLines={4}>
+            {unknownRows.map(row => row.text).join(', ')}
+          </ThemedText>
+        </View>
+      )}
     </SurfaceCard>
   );
 }
@@ -58,4 +69,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
+  unknown: { gap: spacing.xxs },
 });

@@ -40,7 +40,13 @@ export function ResultHeaderActions({
           style={styles.photoButton}
         />
       )}
-      <IconButton icon={Trash} label="Delete product" onPress={deleteProduct} />
+      <IconButton
+        icon={Trash}
+        label="Delete product"
+        onPress={() => {
+          void deleteProduct();
+        }}
+      />
     </>
   );
 }

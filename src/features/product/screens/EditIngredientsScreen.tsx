@@ -67,7 +67,14 @@ function IngredientEditor({ product }: { product: Product }): ReactElement {
         />
       }
       isScrollable={false}
-      footer={<ActionButton label="Save" onPress={saveDraft} />}
+      footer={
+        <ActionButton
+          label="Save"
+          onPress={() => {
+            void saveDraft();
+          }}
+        />
+      }
     >
       <DraftScoreCard
         score={getDisplayScore(result)}

@@ -60,6 +60,7 @@ function FullBreakdown({ product }: { product: Product }): ReactElement {
           <BreakdownSection
             key={group.category}
             group={group}
+            isUnrated={result.band === 'unrated'}
             onSelectFlag={setSelectedFlag}
           />
         ))}
