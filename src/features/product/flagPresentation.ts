@@ -1,3 +1,4 @@
+import { formatCount } from '../../domain/formatCount';
 import type { Flag, ScoreResult } from '../../domain/scoring/types';
 
 const MIN_MAJOR_POINTS = 12;
@@ -8,11 +9,6 @@ export function getPointsTone(points: number): 'caution' | 'trigger' {
 
 export function formatDeduction(points: number): string {
   return `−${points}`;
-}
-
-/** `noun` must form its plural with "s". */
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function formatOrdinal(position: number): string {

@@ -5,11 +5,11 @@ import { ListRow } from '../../../components/ListRow';
 import { flagCategoryAppearances } from '../../../components/scoreAppearance';
 import { ThemedText } from '../../../components/ThemedText';
 import { TouchTarget } from '../../../components/TouchTarget';
+import { formatCount } from '../../../domain/formatCount';
 import type { FlagGroup } from '../../../domain/scoring/groupFlags';
 import type { Flag } from '../../../domain/scoring/types';
 import { sizes, spacing } from '../../../theme/dimensions';
 import {
-  formatCount,
   formatDeduction,
   formatOrdinal,
   getPointsTone,

@@ -6,9 +6,10 @@ import { RowGroup } from '../../../components/RowGroup';
 import { flagCategoryAppearances } from '../../../components/scoreAppearance';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { TagLabel } from '../../../components/TagLabel';
+import { formatCount } from '../../../domain/formatCount';
 import type { Flag } from '../../../domain/scoring/types';
 import { durationsMs } from '../../../theme/dimensions';
-import { formatCount, getPointsTone } from '../flagPresentation';
+import { getPointsTone } from '../flagPresentation';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { DeductionText } from './DeductionText';
 
