@@ -83,7 +83,7 @@ export const diaryDrafts = {
     'Vanilla Bean Ice Cream',
     'Aldermoor',
     'food',
-    'Cream, condensed milk, sugar, egg yolk, vanilla extract',
+    'Cream, sugar, egg yolk, vanilla extract',
     21,
   ),
   cola: createDraft(

@@ -1,12 +1,18 @@
-import { addLocalDays } from '../../src/domain/diary/localDate';
+import type { SkinCheck } from '../../src/domain/diary/diary';
+import { addLocalDays, type LocalDate } from '../../src/domain/diary/localDate';
+import type { Stores } from '../../src/store/createStores';
 import { openStores } from './createTestDependencies';
 import { createProductDraft } from './factories';
 
-/**
- * Returns the stores of a diary whose `days` end on `lastDate`. A day is its
- * Skin Check fields plus `ate` and `applied`, lists of one ingredient list each.
- */
-export function createDiary(lastDate, days, stores = openStores()) {
+interface TestDay extends Partial<SkinCheck> {
+  /** One comma-separated ingredient list per entry. */
+  ate?: string[];
+  applied?: string[];
+}
+
+/** Returns the stores of a diary whose `days` end on `lastDate`. */
+export function createDiary(lastDate: LocalDate, days: TestDay[]): Stores {
+  const stores = openStores();
   const products = new Map();
   function logProduct(date, category, ingredientsText) {
     const key = `${category}:${ingredientsText}`;
@@ -30,7 +36,10 @@ export function createDiary(lastDate, days, stores = openStores()) {
 }
 
 /** Every fifth day has `exposure`, and severity rises from 1 to 4 for two days. */
-export function createFlareDays(dayCount, exposure) {
+export function createFlareDays(
+  dayCount: number,
+  exposure: TestDay,
+): TestDay[] {
   return Array.from({ length: dayCount }, (_, index) => ({
     severity: [1, 2].includes(index % 5) ? 4 : 1,
     ...(index % 5 === 0 && exposure),

@@ -17,6 +17,10 @@ export function formatShortDate(date: LocalDate): string {
   return formatDate(date, 'd MMM');
 }
 
+export function formatWeekdayDate(date: LocalDate): string {
+  return formatDate(date, 'EEE d MMM');
+}
+
 /** Formats a severity difference to one decimal place, with its sign. */
 export function formatLift(lift: number): string {
   const magnitude = Math.abs(lift).toFixed(1);

@@ -45,7 +45,7 @@ function DateAxis({ days }: { days: TrendDay[] }): ReactElement {
       <View aria-hidden style={styles.dateAxis}>
         {days.map(({ date }) => (
           <View key={date} style={styles.weekday}>
-            <AxisLabel text={formatDate(date, 'EEE')} />
+            <AxisLabel text={formatDate(date, 'EEEEEE')} />
           </View>
         ))}
       </View>

@@ -3,13 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
 import { getSeverityTone } from '../../../components/severityAppearance';
 import { ThemedText } from '../../../components/ThemedText';
-import { formatDayTitle } from '../../../domain/diary/dateLabels';
-import type { LocalDate } from '../../../domain/diary/localDate';
 import type { Exposure } from '../../../domain/triggers/describeSuspect';
 import { radii, spacing } from '../../../theme/dimensions';
 import { toneColorNames } from '../../../theme/palette';
 import { useTheme } from '../../../theme/useTheme';
-import { formatList, NO_VALUE } from '../insightsText';
+import { formatList, formatWeekdayDate, NO_VALUE } from '../insightsText';
 
 function SeverityChip({ severity }: { severity: number | null }): ReactElement {
   const { colors } = useTheme();
@@ -31,13 +29,11 @@ function SeverityChip({ severity }: { severity: number | null }): ReactElement {
 
 interface ExposureRowProps {
   exposure: Exposure;
-  today: LocalDate;
   onPress(): void;
 }
 
 export function ExposureRow({
   exposure: { date, followingSeverities },
-  today,
   onPress,
 }: ExposureRowProps): ReactElement {
   const severityTexts = followingSeverities.map(
@@ -45,7 +41,7 @@ export function ExposureRow({
   );
   return (
     <ListRow
-      title={formatDayTitle(date, today)}
+      title={formatWeekdayDate(date)}
       trailing={
         <View style={styles.chips}>
           {followingSeverities.map((severity, index) => (

@@ -33,7 +33,7 @@ export function NoSuspectsState({
       : {
           icon: Telescope,
           title: 'No suspects yet',
-          message: `We haven’t seen worse skin after anything you logged on ${MIN_EXPOSURE_COUNT} or more days. That doesn’t rule anything out, and more days give a clearer picture.`,
+          message: `That doesn’t rule anything out. We can compare an ingredient once it’s in your log on ${MIN_EXPOSURE_COUNT} days, with some days off.`,
         };
   return (
     <EmptyState {...content}>

@@ -23,7 +23,6 @@ import { Footnote } from './Footnote';
 interface SuspectSheetProps {
   suspect: Suspect;
   range: DiaryRange;
-  today: LocalDate;
   onOpenDay(date: LocalDate): void;
   onOpenProduct(product: Product): void;
   onClose(): void;
@@ -32,7 +31,6 @@ interface SuspectSheetProps {
 export function SuspectSheet({
   suspect,
   range,
-  today,
   onOpenDay,
   onOpenProduct,
   onClose,
@@ -94,7 +92,6 @@ export function SuspectSheet({
           <ExposureRow
             key={exposure.date}
             exposure={exposure}
-            today={today}
             onPress={() => onOpenDay(exposure.date)}
           />
         ))}

@@ -4,7 +4,6 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
 import { TouchTarget } from '../../../components/TouchTarget';
-import { formatDayTitle } from '../../../domain/diary/dateLabels';
 import type { LocalDate } from '../../../domain/diary/localDate';
 import { getSeverityLabel } from '../../../domain/diary/severity';
 import type { DiaryRange } from '../../../domain/triggers/diaryRange';
@@ -12,7 +11,7 @@ import { calculateTrend } from '../../../domain/triggers/trend';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { sizes, spacing } from '../../../theme/dimensions';
 import { useTheme } from '../../../theme/useTheme';
-import { NO_VALUE } from '../insightsText';
+import { formatWeekdayDate, NO_VALUE } from '../insightsText';
 import { ChartAxes } from './ChartAxes';
 import { TrendPlot } from './TrendPlot';
 
@@ -20,7 +19,7 @@ const MAX_FONT_SCALE = 1.4;
 
 interface SeriesValueProps {
   label: string;
-  value: string;
+  value: string | undefined;
   detail?: string;
   swatchStyle: StyleProp<ViewStyle>;
 }
@@ -45,8 +44,12 @@ function SeriesValue({
         </ThemedText>
       </View>
       <View style={styles.valueLine}>
-        <ThemedText variant="heading" isNumeric>
-          {value}
+        <ThemedText
+          variant="heading"
+          color={value ? 'text' : 'mutedText'}
+          isNumeric
+        >
+          {value ?? NO_VALUE}
         </ThemedText>
         <ThemedText
           variant="caption"
@@ -62,16 +65,14 @@ function SeriesValue({
 
 interface TrendCardProps {
   range: DiaryRange;
-  today: LocalDate;
   onOpenDay(date: LocalDate): void;
 }
 
 /** The chart, headed by its averages or by the values of the selected day. */
 export function TrendCard({
   range,
-  today,
   onOpenDay,
-}: TrendCardProps): ReactElement {
+}: TrendCardProps): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
   const trend = useMemo(() => calculateTrend(range), [range]);
@@ -79,6 +80,9 @@ export function TrendCard({
   const selectedDay =
     selectedIndex === null ? undefined : trend.days[selectedIndex];
   const { score, severity } = selectedDay ?? trend.averages;
+  if (trend.averages.score === null && trend.averages.severity === null) {
+    return null;
+  }
 
   return (
     <SurfaceCard style={styles.card}>
@@ -88,9 +92,7 @@ export function TrendCard({
           weight="semibold"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {selectedDay
-            ? formatDayTitle(selectedDay.date, today)
-            : 'Daily average'}
+          {selectedDay ? formatWeekdayDate(selectedDay.date) : 'Daily average'}
         </ThemedText>
         {selectedDay ? (
           <TouchTarget
@@ -122,12 +124,13 @@ export function TrendCard({
       <View style={styles.values}>
         <SeriesValue
           label="Product score"
-          value={score?.toFixed(0) ?? NO_VALUE}
+          detail={score === null ? 'No score' : undefined}
+          value={score?.toFixed(0)}
           swatchStyle={styles.barSwatch}
         />
         <SeriesValue
           label="Breakout severity"
-          value={severity?.toFixed(selectedDay ? 0 : 1) ?? NO_VALUE}
+          value={severity?.toFixed(selectedDay ? 0 : 1)}
           detail={
             severity === null
               ? 'No Skin Check'

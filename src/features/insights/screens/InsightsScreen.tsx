@@ -69,7 +69,7 @@ export function InsightsScreen(
       />
       {/* The key resets the selected day and the expanded lists. */}
       <Fragment key={dayCount}>
-        <TrendCard range={range} today={today} onOpenDay={openDay} />
+        <TrendCard range={range} onOpenDay={openDay} />
         <SectionHeader title="Suspected triggers" />
         {suspects.length === 0 ? (
           <NoSuspectsState
@@ -102,7 +102,6 @@ export function InsightsScreen(
         <SuspectSheet
           suspect={selectedSuspect}
           range={range}
-          today={today}
           onOpenDay={openDay}
           onOpenProduct={openProduct}
           onClose={() => selectSuspect(null)}
