@@ -1,3 +1,4 @@
+import { benchmarkScenarios } from './benchmarkScenarios';
 import { insightsScenarios } from './insightsScenarios';
 import { productScenarios } from './productScenarios';
 import { logScenarios } from './logScenarios';
@@ -9,4 +10,5 @@ export const scenarios: Record<string, Scenario> = {
   ...productScenarios,
   ...logScenarios,
   ...insightsScenarios,
+  ...benchmarkScenarios,
 };

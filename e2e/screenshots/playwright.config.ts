@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import baseConfig from '../../playwright.config';
+import { createBaseConfig } from '../support/createBaseConfig';
 
 const layouts = {
   regular: { viewport: { width: 390, height: 844 } },
@@ -8,9 +8,7 @@ const layouts = {
 };
 
 export default defineConfig({
-  ...baseConfig,
-  testDir: '.',
-  testIgnore: [],
+  ...createBaseConfig('development'),
   projects: ['light', 'dark'].flatMap(colorScheme =>
     Object.entries(layouts).map(([layoutName, layout]) => ({
       name: `${colorScheme}-${layoutName}`,
