@@ -6,7 +6,7 @@ interface Fiber {
 }
 
 // Enough levels to get from a DOM element to its Text or TextInput component.
-const MAX_FIBER_DEPTH = 4;
+const MAX_FIBER_DEPTH = 6;
 
 /** react-native-web drops this prop, so it is read from the React tree. */
 function findMaxMultiplier(element: HTMLElement): number {
