@@ -27,6 +27,8 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\b(f?d), c\b/gi, '$1&C'],
   // "+/-" introduces colourants that only some shades hold.
   [/\((?:\+ ?\/ ?-|±)\)|(?:\+ ?\/ ?-|±)(?! ?\d)/g, ' may contain '],
+  // Retailers' highlights above the list: "-Squalane: Hydrates skin."
+  [/^-[a-z][^:,\n]{0,80}: [^\n]{1,300}\.$/gim, ''],
   // List markers: "- water", "2. glycerin".
   [/^(?:-(?=[ a-z])|\d{1,3}[.)] ) ?/gim, ''],
   // Line-break hyphens: "myris-\ntate" loses its hyphen, "PEG-\n100" keeps it.

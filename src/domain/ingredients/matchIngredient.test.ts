@@ -102,6 +102,7 @@ describe('food compounds', () => {
     ['sugars (glucose-fructose)', 'high-fructose-syrup'],
     ['soybean oil (partially hydrogenated)', 'trans-fat'],
     ['Filling: cream', 'cream'],
+    ['icing (a blend of sugar, whey, colour of plant origin)', 'sugar', 'whey'],
   ]);
   testNeutralRows('food', [
     'butter (milk)',
@@ -167,6 +168,7 @@ describe('unknown names', () => {
   test.each<[string, ProductCategory]>([
     ['Isopropyl Myristat', 'skincare'],
     ['Lauryc Acid', 'skincare'],
+    ['Cocos Nucifera (Coconut) Oyl', 'skincare'],
     ['milkweed', 'food'],
     ['bambara milk', 'food'],
     ['tastes better than cheese', 'food'],

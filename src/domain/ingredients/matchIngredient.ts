@@ -3,14 +3,17 @@ import type { Vocabulary } from './dictionary';
 import type { IngredientMatch, MatchResult } from './dictionaryTypes';
 import { findEntry, findListedEntry } from './findEntry';
 import { LEADING_CONNECTIVE } from './labelPhrases';
-import { createResult, matchName, mergeResults } from './matchName';
+import { createResult, matchName, mergeResults, NO_MATCH } from './matchName';
 import { memoize } from './memoize';
 import { splitItems } from './splitItems';
 
 const QUANTITY = /\b\d{1,4}(?:[.,]\d{1,4})? ?(?:%|(?:m?g|mcg|ml|iu|ppm)\b)/gi;
-/** A bracket that gives an origin, a purpose or a denial instead of sub-ingredients. */
-const NOTE =
-  /^(?:(?:derived |sourced |not )?from|derived|no|not|without|sans|for|to|as|an?|source|issue?s? d[eu]|aus)\b|\b(?:derived|derivative|based|source|origin)$|^[^a-z\u00c0-\uffff]*$/i;
+/** A whole bracket that gives an origin or a denial instead of sub-ingredients. */
+const BRACKET_NOTE =
+  /^(?:derived|sourced|from|no|not|without|sans|issue?s? d[eu]|aus)\b/i;
+/** One item of a bracket that gives a purpose, an origin or only a number. */
+const ITEM_NOTE =
+  /^(?:for|to|as|an?(?! (?:blend|mix))|source)\b|\b(?:derived|derivative|based|source|origin)$|^[^a-z\u00c0-\uffff]*$/i;
 /** UK and EU labels name the allergen after a dairy ingredient: "butter (milk)". */
 const ALLERGEN_NOTE = /^(?:cow'?s'? )?(?:milk|lait|leche|milch)$/i;
 
@@ -126,9 +129,10 @@ function matchCompound(
 ): MatchResult {
   const head = matchHead(outerTexts, vocabulary);
   const parts = innerTexts
-    .filter(text => !NOTE.test(text))
+    .filter(text => !BRACKET_NOTE.test(text))
     .filter(text => !(head.isRecognized && ALLERGEN_NOTE.test(text)))
-    .flatMap(splitItems);
+    .flatMap(splitItems)
+    .filter(part => !ITEM_NOTE.test(part));
   const [headName = '', tailName] = outerTexts;
   const [firstPart] = parts;
   if (firstPart === undefined) {
@@ -153,10 +157,16 @@ function matchCompound(
   if (isSkincare && isSpecific && parts.length === 1) {
     return head;
   }
-  const partResults = parts.map(part => matchIngredient(part, vocabulary));
+  const partsResult = mergeResults(
+    parts.map(part => matchIngredient(part, vocabulary)),
+  );
+  // The common name in "Cocos nucifera (coconut) xyz" does not identify it.
+  if (isSkincare && tailName && !hasFlaggedMatch(partsResult)) {
+    return head.isRecognized || hasFlaggedMatch(head) ? head : NO_MATCH;
+  }
   return combineCompound(
     parts.length > 1 ? head : addImpliedMatches(head, vocabulary),
-    mergeResults(partResults),
+    partsResult,
   );
 }
 

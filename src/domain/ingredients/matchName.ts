@@ -14,14 +14,14 @@ import { measurePhrase, removePhrases } from './phraseSet';
 const CONJUNCTION =
   /\s(?:and ?\/ ?or|and|or|with|in|plus|containing|contains|including|et ?\/ ?ou|et|ou|und|y)\s|&\/or|[&+]/i;
 const SYNONYM_SEPARATOR = /[/\\]|\s-\s/;
-/** The purpose or origin that may follow a name: "pectin as a thickener". */
+/** A purpose, origin or footnote digit after a name: "pectin as a thickener". */
 const TRAILING_NOTE =
-  /\s(?:added )?(?:to|as|for|(?:derived |made |not )?from)\s.*/i;
+  /\s(?:added )?(?:to|as|for|(?:derived |made |not )?from)\s.*|(?<=[a-z]{4})\d$/i;
 /** "Oils of coconut and olive" names coconut and olive oil. */
 const INVERTED_NAME = /^(?:essential )?(oil|extract)s? of (.+)/i;
 const MAX_NAME_LENGTH = 300;
 
-const NO_MATCH: MatchResult = { matches: [], isRecognized: false };
+export const NO_MATCH: MatchResult = { matches: [], isRecognized: false };
 
 export function createResult(
   entries: readonly DictionaryEntry[],

@@ -238,6 +238,26 @@ describe('headings and lead-ins', () => {
   ]);
 });
 
+describe('incomplete labels', () => {
+  testCases([
+    [
+      'removes highlights above the list',
+      '-Coconut Oil: Softens skin.\n\nUrea, Talc',
+      ['Urea', 'Talc'],
+    ],
+    [
+      'resumes at a clipped heading',
+      'Directions: rinse well. ngredients: Urea',
+      ['Urea'],
+    ],
+    [
+      'keeps a name that ends with a claim',
+      'Oats gluten free, milk fat free, dairy and gluten free',
+      ['Oats gluten free', 'milk fat free'],
+    ],
+  ]);
+});
+
 describe('statements', () => {
   test.each([
     'May contain traces of milk, nuts and sesame.',
@@ -252,6 +272,8 @@ describe('statements', () => {
     'No added sugar.',
     'No sugar, milk or honey.',
     'Dairy-free.',
+    'Traces: milk, nuts.',
+    'Great with milk, honey or yogurt.',
     'Directions: add milk. Stir in sugar, then honey.',
     'Serving suggestion: enjoy with milk, sugar or honey.',
     'Peut contenir du lait, des noix.',
@@ -265,6 +287,11 @@ describe('statements', () => {
   });
 
   testCases([
+    [
+      'keeps a trace ingredient',
+      'Corn, trace of lime, sugar',
+      ['Corn', 'trace of lime', 'sugar'],
+    ],
     [
       'ends a statement with its bracket',
       'Rye (may contain milk), figs',

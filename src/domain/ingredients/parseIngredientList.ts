@@ -1,12 +1,13 @@
 import { balanceBrackets } from './brackets';
 import { cleanLabelText } from './cleanLabelText';
 import { joinBrokenNames } from './joinBrokenNames';
-import { LEAD_IN, STATEMENT_SENTENCE } from './labelPhrases';
+import { LEAD_IN } from './labelPhrases';
 import { removeStatements } from './removeStatements';
 import { resolveSeparators } from './resolveSeparators';
 import { splitItems, splitSentences } from './splitItems';
 import { splitRunOnRow } from './splitRunOnRow';
 import { splitSections } from './splitSections';
+import { STATEMENT_SENTENCE } from './statementPhrases';
 import { tidyRow } from './tidyRow';
 
 function splitSection(section: string): string[] {

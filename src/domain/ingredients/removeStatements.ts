@@ -1,4 +1,4 @@
-import { ALLERGEN_LIST, STATEMENT_START } from './labelPhrases';
+import { ALLERGEN_LIST, STATEMENT_START } from './statementPhrases';
 
 const STATEMENT_BOUNDARY = /[()]|\.(?=\s|$)|\n\n/g;
 

@@ -6,12 +6,16 @@ const PROMOTIONAL_PREFIX = /(?:key|hero|star|featured|highlighted) $/i;
 /** "Milk ingredients" is itself an ingredient on Canadian labels. */
 const INGREDIENT_PREFIX = /milk $/i;
 const PREFIX_LENGTH = 12;
+/** This many known names make a list, however much else surrounds them. */
+const LIST_NAME_COUNT = 4;
 
 /** Distinguishes a list that lacks a heading from a title or sales copy. */
 function isIngredientList(text: string): boolean {
   const items = text.split(/,|\.\s/).filter(item => item.trim() !== '');
+  const knownCount = items.filter(isKnownName).length;
   return (
-    items.length > 1 && items.filter(isKnownName).length * 2 >= items.length
+    items.length > 1 &&
+    knownCount >= Math.min(items.length / 2, LIST_NAME_COUNT)
   );
 }
 
