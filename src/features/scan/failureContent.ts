@@ -56,7 +56,7 @@ export const failureContent: Record<ScanFailure, FailureContent> = {
   },
   refused: {
     icon: ImageOff,
-    title: 'We couldn’t use that scan',
+    title: 'That scan didn’t work',
     message: 'Scan it again or type the ingredients.',
     recovery: 'retake',
   },

@@ -48,7 +48,7 @@ export function CameraOverlay({
           <View style={styles.banner}>
             <NoticeBanner
               icon={WifiOff}
-              message="You’re offline. Only saved products will scan."
+              message="You’re offline. New scans need a connection."
             />
           </View>
         )}

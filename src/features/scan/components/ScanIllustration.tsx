@@ -13,7 +13,7 @@ const THICK_BARS_PATH = 'M148.5 152V182M165.5 152V182M177.5 152V182';
 export function ScanIllustration(): ReactElement {
   const { colors } = useTheme();
   return (
-    <Svg width="72%" height="80%" viewBox="0 0 240 240">
+    <Svg width="100%" height="100%" viewBox="0 0 240 240">
       <Circle cx={120} cy={120} r={100} fill={colors.accent} opacity={0.1} />
       <Path
         d={CORNERS_PATH}

@@ -32,7 +32,9 @@ export function StatusPicture({
       ) : (
         <>
           <GradientFill color={colors.accentTint} direction="vertical" />
-          <ScanIllustration />
+          <View style={styles.illustration}>
+            <ScanIllustration />
+          </View>
         </>
       )}
       {Icon && (
@@ -50,13 +52,18 @@ const useStyles = createThemedStyles(colors => ({
     flex: 1,
     minHeight: 104,
     maxHeight: 480,
-    alignItems: 'center',
-    justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  illustration: {
+    position: 'absolute',
+    top: '10%',
+    bottom: '10%',
+    left: '14%',
+    right: '14%',
   },
   tile: {
     position: 'absolute',

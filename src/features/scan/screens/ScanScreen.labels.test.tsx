@@ -121,7 +121,7 @@ describe('label reading', () => {
       createErrorResponse(400, 'invalid_photo'),
     );
     await takePhoto(camera);
-    await screen.findByText('We couldn’t use that scan');
+    await screen.findByText('That scan didn’t work');
 
     await pressButton('Type ingredients');
 
