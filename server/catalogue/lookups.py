@@ -13,13 +13,3 @@ class AnyOf(Lookup[Any]):
     def as_sql(self, compiler: SQLCompiler, connection: BaseDatabaseWrapper) -> tuple[str, Any]:
         column, parameters = self.process_lhs(compiler, connection)
         return f"{column} = ANY(%s)", (*parameters, list(self.rhs))
-
-
-class MatchesLexemes(Lookup[Any]):
-    """Matches a tsquery literal. `SearchQuery` would tokenize the lexemes a second time."""
-
-    prepare_rhs = False
-
-    def as_sql(self, compiler: SQLCompiler, connection: BaseDatabaseWrapper) -> tuple[str, Any]:
-        column, parameters = self.process_lhs(compiler, connection)
-        return f"{column} @@ %s::tsquery", (*parameters, self.rhs)

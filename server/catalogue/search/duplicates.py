@@ -9,6 +9,7 @@ MAX_PRODUCTS_PER_NAME = 3
 def remove_duplicates(matches: list[ProductMatch]) -> list[ProductMatch]:
     """Drops other sizes and copies of a listed product, and moves repeated names to the end."""
     brands = ["".join(remove_filler(match.brand_words)) for match in matches]
+    brand_set = set(brands)
     product_keys: set[tuple[str, str, str]] = set()
     name_counts: Counter[str] = Counter()
     distinct_matches: list[ProductMatch] = []
@@ -23,7 +24,7 @@ def remove_duplicates(matches: list[ProductMatch]) -> list[ProductMatch]:
 
         base_name = (name.removeprefix(brand) or name).removesuffix("s")
         name_counts[base_name] += 1
-        name_limit = 1 if name in brands else MAX_PRODUCTS_PER_NAME
+        name_limit = 1 if name in brand_set else MAX_PRODUCTS_PER_NAME
         is_distinct = name_counts[base_name] <= name_limit or match.is_starter
         (distinct_matches if is_distinct else repeated_matches).append(match)
     return distinct_matches + repeated_matches

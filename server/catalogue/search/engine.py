@@ -2,7 +2,10 @@
 
 from dataclasses import dataclass
 
+from django.db.models import F
+
 from catalogue.barcodes import normalize_barcode
+from catalogue.lookups import AnyOf
 from catalogue.models import Product
 from catalogue.search.candidates import find_candidates
 from catalogue.search.duplicates import remove_duplicates
@@ -37,9 +40,9 @@ def search_products(query: str, category: str | None = None, offset: int = 0) ->
 
     page_end = offset + PAGE_SIZE
     page_ids = product_ids[offset:page_end]
-    products_by_id = Product.objects.defer("search_vector").in_bulk(page_ids)
+    page_products = Product.objects.filter(AnyOf(F("id"), page_ids)).defer("search_vector")
     return SearchPage(
-        products=[products_by_id[key] for key in page_ids if key in products_by_id],
+        products=sorted(page_products, key=lambda product: page_ids.index(product.id)),
         corrected_query=corrected_query,
         next_offset=page_end if page_end < len(product_ids) else None,
     )

@@ -1,6 +1,6 @@
 import pytest
 
-from catalogue.search.candidates import TIER_CANDIDATE_LIMIT
+from catalogue.search.candidates import CANDIDATE_LIMIT
 from catalogue.search.duplicates import MAX_PRODUCTS_PER_NAME
 from catalogue.search.engine import search_products
 from catalogue.tests.factories import create_product, create_products
@@ -13,7 +13,7 @@ def search_names(query):
 
 
 def test_exact_name_precedes_any_number_of_popular_matches():
-    create_products(TIER_CANDIDATE_LIMIT + 1, "Apple pie", popularity=5000)
+    create_products(CANDIDATE_LIMIT + 1, "Apple pie", popularity=5000)
     create_product("Apple", popularity=0)
 
     assert search_names("apple")[0] == "Apple"
