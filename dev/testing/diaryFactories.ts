@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { EMPTY_DAY } from '../../src/domain/diary/diary';
+import {
+  EMPTY_DAY,
+  type LogEntry,
+  type SkinCheck,
+} from '../../src/domain/diary/diary';
+import type { KeyValueStorage } from '../../src/platform/storage';
 
-export function createLogEntry(overrides = {}) {
+export function createLogEntry(overrides: Partial<LogEntry> = {}): LogEntry {
   return {
     id: randomUUID(),
     productId: 'oats',
@@ -14,12 +19,15 @@ export function createLogEntry(overrides = {}) {
   };
 }
 
-export function createSkinCheck(overrides = {}) {
+export function createSkinCheck(overrides: Partial<SkinCheck> = {}): SkinCheck {
   return { ...EMPTY_DAY.skinCheck, ...overrides };
 }
 
 /** Makes writes to keys that start with `keyPrefix` fail. Returns the undo. */
-export function failWrites(storage, keyPrefix) {
+export function failWrites(
+  storage: KeyValueStorage,
+  keyPrefix: string,
+): () => void {
   const { set } = storage;
   storage.set = (key, value) => {
     if (key.startsWith(keyPrefix)) {

@@ -17,7 +17,7 @@ export const TEST_TIME_ZONES = [
 ];
 
 /** Sets the device's time zone until the end of the test. */
-export function setTimeZone(timeZone) {
+export function setTimeZone(timeZone: string): void {
   hostEnv.TZ = timeZone;
 }
 

@@ -46,10 +46,7 @@ export function ProductRow({
         <IconTile icon={productCategoryAppearances[product.category].icon} />
       }
       trailing={<ScoreChip score={score} hasStrongClogger={hasStrongClogger} />}
-      accessibilityDetail={
-        formatScoreLabel(score) +
-        (hasStrongClogger ? ', Contains a strong pore-clogger' : '')
-      }
+      accessibilityDetail={formatScoreLabel(score, hasStrongClogger)}
       {...rowProps}
     />
   );

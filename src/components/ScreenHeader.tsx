@@ -29,6 +29,9 @@ export function ScreenHeader({
             variant={onBack ? 'section' : 'title'}
             isCentered={!!onBack}
             maxFontSizeMultiplier={1.3}
+            // A single word shrinks to fit and does not break across lines.
+            numberOfLines={title.includes(' ') ? undefined : 1}
+            adjustsFontSizeToFit={!title.includes(' ')}
           >
             {title}
           </ThemedText>

@@ -74,7 +74,14 @@ export function getScoreAppearance(score: number | null): BandAppearance {
 }
 
 /** Formats a score for screen readers. */
-export function formatScoreLabel(score: number | null): string {
+export function formatScoreLabel(
+  score: number | null,
+  hasStrongClogger = false,
+): string {
   const { label } = getScoreAppearance(score);
-  return score === null ? label : `Score ${score} out of 100, ${label}`;
+  const scoreLabel =
+    score === null ? label : `Score ${score} out of 100, ${label}`;
+  return hasStrongClogger
+    ? `${scoreLabel}, Contains a strong pore-clogger`
+    : scoreLabel;
 }

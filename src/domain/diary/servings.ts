@@ -22,6 +22,7 @@ export function stepServings(servings: number, direction: 1 | -1): number {
   return Math.min(Math.max(nextServings, MIN_SERVINGS), MAX_SERVINGS);
 }
 
+/** A no-break space keeps the number and its unit on one line. */
 export function formatServings(servings: number): string {
-  return servings === 1 ? '1 serving' : `${servings} servings`;
+  return `${servings}\u00A0${servings === 1 ? 'serving' : 'servings'}`;
 }

@@ -1,6 +1,5 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Fragment, type ReactElement } from 'react';
-import { NoticeBanner } from '../../../components/NoticeBanner';
+import { DiaryOfflineBanner } from '../../../components/DiaryOfflineBanner';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -36,12 +35,7 @@ export function InsightsScreen(
     useInsightsSelection(props);
   const { dayCount, range, suspects, routineFactors } = analysis;
   const openDay = (date: LocalDate) => navigation.navigate('Log', { date });
-  const offlineBanner = !isOnline && (
-    <NoticeBanner
-      icon={WifiOff}
-      message="You’re offline. Your log still works."
-    />
-  );
+  const offlineBanner = !isOnline && <DiaryOfflineBanner />;
 
   if (analysis.missingCheckCount > 0) {
     return (

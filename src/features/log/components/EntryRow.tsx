@@ -113,10 +113,10 @@ export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
             hasStrongClogger={hasStrongClogger}
           />
         }
-        accessibilityDetail={
-          formatScoreLabel(entry.scoreAtLog) +
-          (hasStrongClogger ? ', Contains a strong pore-clogger' : '')
-        }
+        accessibilityDetail={formatScoreLabel(
+          entry.scoreAtLog,
+          hasStrongClogger,
+        )}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleDelete}
         onPress={handlePress}

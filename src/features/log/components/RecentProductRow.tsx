@@ -31,12 +31,13 @@ export function RecentProductRow({
   const { colors } = useTheme();
   const result = scoreProduct(product);
   const score = getDisplayScore(result);
+  const hasStrongClogger = result.strongCloggerCount > 0;
   const subtitle = formatProductSubtitle(product);
   const Icon = isAdded ? Check : Plus;
   return (
     <TouchTarget
       role="checkbox"
-      label={`${product.name}, ${subtitle}, ${formatScoreLabel(score)}`}
+      label={`${product.name}, ${subtitle}, ${formatScoreLabel(score, hasStrongClogger)}`}
       aria-checked={isAdded}
       onPress={onToggle}
     >
@@ -49,10 +50,7 @@ export function RecentProductRow({
           </View>
         }
         trailing={
-          <ScoreChip
-            score={score}
-            hasStrongClogger={result.strongCloggerCount > 0}
-          />
+          <ScoreChip score={score} hasStrongClogger={hasStrongClogger} />
         }
       />
     </TouchTarget>

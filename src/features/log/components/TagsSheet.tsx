@@ -57,7 +57,7 @@ export function TagsSheet({
       />
       <TextField
         label="Your own tag"
-        placeholder="New pillowcase, swimming…"
+        placeholder="Such as swimming"
         value={text}
         maxLength={MAX_TAG_LENGTH}
         returnKeyType="done"

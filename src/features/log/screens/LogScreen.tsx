@@ -1,10 +1,9 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Plus from 'lucide-react-native/icons/plus';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
-import { NoticeBanner } from '../../../components/NoticeBanner';
+import { DiaryOfflineBanner } from '../../../components/DiaryOfflineBanner';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { formatDayTitle } from '../../../domain/diary/dateLabels';
 import type { LogEntry } from '../../../domain/diary/diary';
@@ -74,12 +73,7 @@ export function LogScreen(props: TabScreenProps<'Log'>): ReactElement {
       >
         <View onLayout={onContentAboveLayout} style={styles.day}>
           <WeekStrip selectedDate={date} today={today} onSelect={selectDate} />
-          {!isOnline && (
-            <NoticeBanner
-              icon={WifiOff}
-              message="You’re offline. Your log still works."
-            />
-          )}
+          {!isOnline && <DiaryOfflineBanner />}
           <EntryGroup kind="ate" {...groupProps} />
           <EntryGroup
             kind="applied"
