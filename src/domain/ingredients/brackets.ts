@@ -57,16 +57,21 @@ export function balanceBrackets(text: string): string {
 
 /**
  * Splits balanced text at each separator outside brackets. `tokenPattern` is
- * a global expression that matches "(", ")" and the separators.
+ * a global expression that matches "(", ")" and the separators. It is run
+ * on `mask`, a copy of text in which false separators may be overwritten.
  */
 export function splitOutsideBrackets(
   text: string,
   tokenPattern: RegExp,
+  mask = text,
 ): string[] {
   const items: string[] = [];
   let depth = 0;
   let startIndex = 0;
-  for (const { 0: token, index = 0 } of text.matchAll(tokenPattern)) {
+  // exec is several times faster than matchAll without a JIT.
+  tokenPattern.lastIndex = 0;
+  for (let match; (match = tokenPattern.exec(mask));) {
+    const { 0: token, index } = match;
     if (token === '(') {
       depth++;
     } else if (token === ')') {

@@ -8,6 +8,7 @@ import {
   SOURCES,
 } from './dictionaryFiles';
 import type { DictionaryEntry, Finding, NameRules } from './dictionaryTypes';
+import { memoize } from './memoize';
 import { createPatternIndex, type PatternIndex } from './namePatterns';
 import { createLookupKey, splitNameWords } from './nameWords';
 import { createPhraseSet, type PhraseSet } from './phraseSet';
@@ -77,7 +78,7 @@ export function getVocabulary(category: ProductCategory): Vocabulary {
   return getDictionary()[category === 'skincare' ? 'skincare' : 'food'];
 }
 
-export function getFinding(findingKey: string): Finding {
+export const getFinding = memoize((findingKey: string): Finding => {
   const finding = FINDINGS[findingKey];
   const source: FlagSource | undefined = finding && SOURCES[finding.source];
   if (!finding || !source) {
@@ -86,4 +87,4 @@ export function getFinding(findingKey: string): Finding {
     );
   }
   return { ...finding, source };
-}
+});

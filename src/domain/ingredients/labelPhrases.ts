@@ -53,6 +53,9 @@ export const LEAD_IN = createPhraseSearch([
   `(?:contient )?moins de ${AMOUNT} de ?:?`,
 ]);
 
+/** A cheap test that every text with a LEAD_IN passes. */
+export const LEAD_IN_HINT = /%|percent|(?:more|all)\sof/i;
+
 const CONNECTIVE = joinAlternatives([
   /and\/or|and|or|with|plus|et/,
   /contains?|containing|including|includes|consists? of/,

@@ -1,4 +1,5 @@
 const NON_ASCII = /[\u0080-\uffff]/;
+const PLAIN_WORDS = /^[a-z0-9]+(?: [a-z0-9]+)*$/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const LIGATURE = /[ßæœø]/g;
 const LIGATURE_EXPANSIONS: Record<string, string> = {
@@ -23,6 +24,9 @@ function foldAccents(text: string): string {
 /** Returns lower-case words without accents, separated by single spaces. */
 export function normalizeName(text: string): string {
   const folded = NON_ASCII.test(text) ? foldAccents(text) : text.toLowerCase();
+  if (PLAIN_WORDS.test(folded)) {
+    return folded;
+  }
   return folded
     .replaceAll("'", '')
     .replaceAll('&', ' and ')

@@ -1,7 +1,8 @@
 import { balanceBrackets } from './brackets';
 import { cleanLabelText } from './cleanLabelText';
 import { joinBrokenNames } from './joinBrokenNames';
-import { LEAD_IN } from './labelPhrases';
+import { LEAD_IN, LEAD_IN_HINT } from './labelPhrases';
+import { memoize } from './memoize';
 import { removeStatements } from './removeStatements';
 import { resolveSeparators } from './resolveSeparators';
 import { splitItems, splitSentences } from './splitItems';
@@ -10,8 +11,14 @@ import { splitSections } from './splitSections';
 import { STATEMENT_SENTENCE } from './statementPhrases';
 import { tidyRow } from './tidyRow';
 
+const createRows = memoize((item: string): readonly string[] =>
+  splitRunOnRow(item).flatMap(name => tidyRow(name) ?? []),
+);
+
 function splitSection(section: string): string[] {
-  const list = removeStatements(section.replace(LEAD_IN, ','));
+  const list = removeStatements(
+    LEAD_IN_HINT.test(section) ? section.replace(LEAD_IN, ',') : section,
+  );
   return splitSentences(resolveSeparators(list))
     .filter(
       (sentence, index) => index === 0 || !STATEMENT_SENTENCE.test(sentence),
@@ -26,7 +33,6 @@ function splitSection(section: string): string[] {
 export function parseIngredientList(text: string): string[] {
   const rows = splitSections(balanceBrackets(cleanLabelText(text)))
     .flatMap(splitSection)
-    .flatMap(splitRunOnRow)
-    .flatMap(item => tidyRow(item) ?? []);
+    .flatMap(createRows);
   return joinBrokenNames(rows);
 }

@@ -32,7 +32,10 @@ export function measurePhrase(
 export function removePhrases(
   phraseSet: PhraseSet,
   words: readonly string[],
-): string[] {
+): readonly string[] {
+  if (!words.some(word => phraseSet.has(word))) {
+    return words;
+  }
   const remainingWords: string[] = [];
   let index = 0;
   while (index < words.length) {

@@ -62,7 +62,7 @@ const SECTION_MARKER = joinAlternatives([
   // The maker's details
   /(?:distributed|distr?|manufactured|imported|prepared) (?:by|for)\b/,
   /distr[.,]|dist[.,] by|made in\b|product of\b|questions ?(?:\?|or|&)/,
-  /www[.,]|https?:|[a-z]{2,30}[.,]com\b|1-8\d\d-/,
+  /www[.,]|https?:|[.,]com\b|1-8\d\d-/,
 ]);
 
 /** Capture group 1 is set for a section marker. */

@@ -1,5 +1,4 @@
 import { LEADING_CONNECTIVE } from './labelPhrases';
-import { memoize } from './memoize';
 import { NON_INGREDIENT_ITEM } from './statementPhrases';
 
 const EDGE_CHARACTERS = ' .,:-+/\\=<>!?&#~';
@@ -27,7 +26,7 @@ function trimEdges(text: string): string {
 }
 
 /** Returns the row without stray punctuation, or null if it names nothing. */
-export const tidyRow = memoize((item: string): string | null => {
+export function tidyRow(item: string): string | null {
   const row = trimEdges(
     trimEdges(item.replace(FORMULA_CODE, ''))
       .replace(LEADING_CONNECTIVE, '')
@@ -38,4 +37,4 @@ export const tidyRow = memoize((item: string): string | null => {
       .replace(/,? ?\)/g, ')'),
   );
   return LETTERS.test(row) && !NON_INGREDIENT_ITEM.test(row) ? row : null;
-});
+}
