@@ -8,6 +8,12 @@ describe('suggestIngredientNames', () => {
     ]);
   });
 
+  test('lists flagged names before shorter neutral ones', () => {
+    expect(suggestIngredientNames('isop', 'skincare', 1)[0]).toMatch(
+      /^Isopropyl /,
+    );
+  });
+
   test('matches the start of a later word', () => {
     expect(suggestIngredientNames('myristate', 'skincare', 20)).toContain(
       'Isopropyl myristate',

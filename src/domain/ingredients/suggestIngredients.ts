@@ -11,6 +11,7 @@ interface Candidate {
   normalizedName: string;
   entryKey: string;
   isAlias: boolean;
+  isNeutral: boolean;
 }
 
 const MIN_NEAR_MATCH_LENGTH = 4;
@@ -29,11 +30,13 @@ const getCandidates = memoize((vocabulary: Vocabulary): readonly Candidate[] =>
         normalizedName: normalizeName(name),
         entryKey: entry.key,
         isAlias: index > 0,
+        isNeutral: !entry.flag && !entry.benefit,
       })),
     )
     .sort(
       (first, second) =>
         Number(first.isAlias) - Number(second.isAlias) ||
+        Number(first.isNeutral) - Number(second.isNeutral) ||
         first.name.length - second.name.length,
     ),
 );
