@@ -1,14 +1,30 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import type { CatalogueProduct } from '../../src/api/types';
+import type { Recipe } from '../../src/domain/diary/diary';
+import type { Product } from '../../src/domain/products/product';
+import type { AppDependencies } from '../../src/platform/dependencies';
+import type { ProductDraft } from '../../src/store/productStore';
 import { createCatalogueProduct, createProductDraft } from './factories';
 import { openTab, pressButton, renderApp } from './renderApp';
 
-export const typeText = (label, text) =>
+type ProductResultOptions = Parameters<typeof renderApp>[0] & {
+  catalogue?: Partial<CatalogueProduct>;
+  draft?: Partial<ProductDraft>;
+  isLogged?: boolean;
+};
+
+interface RenderedProductResult extends Awaited<ReturnType<typeof renderApp>> {
+  readProduct(): Product | undefined;
+  readRecipes(): Recipe[];
+}
+
+export const typeText = (label: string, text: string): Promise<void> =>
   fireEvent.changeText(screen.getByLabelText(label), text);
 
-export const selectOption = name =>
+export const selectOption = (name: string): Promise<void> =>
   fireEvent.press(screen.getByRole('radio', { name }));
 
-export function failStorageWrites({ storage }) {
+export function failStorageWrites({ storage }: AppDependencies): void {
   jest.spyOn(storage, 'set').mockImplementation(() => {
     throw new Error('Storage is full');
   });
@@ -23,8 +39,8 @@ export async function renderProductResult({
   draft,
   isLogged = false,
   ...options
-}) {
-  let product;
+}: ProductResultOptions): Promise<RenderedProductResult> {
+  let product: Product;
   const app = await renderApp({
     ...options,
     seed({ products, diary }) {

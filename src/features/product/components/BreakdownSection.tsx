@@ -14,7 +14,7 @@ import {
   formatOrdinal,
   getPointsTone,
 } from '../flagPresentation';
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useLayoutConstraints } from '../hooks/useLayoutConstraints';
 import { DeductionText } from './DeductionText';
 import { RatingMeter } from './LevelMeter';
 
@@ -26,7 +26,7 @@ function formatFlagNote({ position, isHalved, reason }: Flag): string | null {
 }
 
 function FlagLine({ flag, onPress }: { flag: Flag; onPress(): void }) {
-  const isLargeText = useIsLargeText();
+  const { isLargeText } = useLayoutConstraints();
   const note = formatFlagNote(flag);
   const label = [
     flag.ingredient,
@@ -76,7 +76,7 @@ export function BreakdownSection({
   isUnrated,
   onSelectFlag,
 }: BreakdownSectionProps): ReactElement {
-  const isLargeText = useIsLargeText();
+  const { isLargeText } = useLayoutConstraints();
   const { label, icon } = flagCategoryAppearances[category];
   const hasFlags = flags.length > 0;
   const emptyText = isUnrated ? 'Can’t tell' : 'None found';

@@ -8,6 +8,7 @@ import { radii, spacing } from '../../../theme/dimensions';
 import { toneColorNames } from '../../../theme/palette';
 import { useTheme } from '../../../theme/useTheme';
 import { formatDeduction } from '../flagPresentation';
+import { useLayoutConstraints } from '../hooks/useLayoutConstraints';
 
 /** A null score is an unrated one. */
 interface DraftScoreCardProps {
@@ -34,32 +35,37 @@ function ScoreChange({ change }: { change: number }): ReactElement {
   );
 }
 
-function formatSubtitle({ score, savedScore, isEdited }: DraftScoreCardProps) {
+function formatSubtitle(
+  { score, savedScore, isEdited }: DraftScoreCardProps,
+  isCompact: boolean,
+) {
   if (score === null) {
     return getScoreAppearance(score).label;
   }
   if (!isEdited) {
     return 'Updates as you edit';
   }
-  return `Was ${savedScore ?? 'unrated'} · only you see this`;
+  const previousText = `Was ${savedScore ?? 'unrated'}`;
+  return isCompact ? previousText : `${previousText} · only you see this`;
 }
 
 export function DraftScoreCard(props: DraftScoreCardProps): ReactElement {
   const { score, savedScore, isEdited } = props;
+  const { isCompact } = useLayoutConstraints();
   const change = score === null || savedScore === null ? 0 : score - savedScore;
   return (
     <SurfaceCard aria-live="polite" style={styles.card}>
       <ScoreRing score={score} size={54} />
       <View style={styles.texts}>
         <ThemedText weight="semibold" maxFontSizeMultiplier={1.3}>
-          {isEdited ? 'Score with your edits' : 'Current score'}
+          {isEdited ? 'With your edits' : 'Current score'}
         </ThemedText>
         <ThemedText
           variant="secondary"
           color="mutedText"
           maxFontSizeMultiplier={1.3}
         >
-          {formatSubtitle(props)}
+          {formatSubtitle(props, isCompact)}
         </ThemedText>
       </View>
       {change !== 0 && <ScoreChange change={change} />}

@@ -10,7 +10,7 @@ import { formatCount } from '../../../domain/formatCount';
 import type { Flag } from '../../../domain/scoring/types';
 import { durationsMs } from '../../../theme/dimensions';
 import { getPointsTone } from '../flagPresentation';
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useLayoutConstraints } from '../hooks/useLayoutConstraints';
 import { DeductionText } from './DeductionText';
 
 const MAX_VISIBLE_FLAG_COUNT = 5;
@@ -23,7 +23,7 @@ interface FlagListProps {
 }
 
 export function FlagList({ flags, onSelect }: FlagListProps): ReactElement {
-  const isLargeText = useIsLargeText();
+  const { isCompact } = useLayoutConstraints();
   const visibleFlags = flags.slice(0, MAX_VISIBLE_FLAG_COUNT);
   const totalText = formatCount(flags.length, 'flag');
   return (
@@ -51,7 +51,7 @@ export function FlagList({ flags, onSelect }: FlagListProps): ReactElement {
                 subtitle={flag.reason}
                 tag={<TagLabel label={tagLabel} />}
                 leading={
-                  !isLargeText && (
+                  !isCompact && (
                     <IconTile icon={icon} tone={getPointsTone(flag.points)} />
                   )
                 }

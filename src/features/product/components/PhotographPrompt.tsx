@@ -7,6 +7,7 @@ import { IconTile } from '../../../components/IconTile';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
 import { spacing } from '../../../theme/dimensions';
+import { useLayoutConstraints } from '../hooks/useLayoutConstraints';
 
 interface PhotographPromptProps {
   /** A scanned barcode that the catalogue does not have. */
@@ -18,11 +19,12 @@ export function PhotographPrompt({
   barcode,
   onPress,
 }: PhotographPromptProps): ReactElement {
+  const { isCompact } = useLayoutConstraints();
   const button = (
     <ActionButton
       label="Photograph the ingredients"
       variant={barcode ? 'primary' : 'secondary'}
-      icon={Camera}
+      icon={isCompact ? undefined : Camera}
       onPress={onPress}
     />
   );
@@ -35,7 +37,7 @@ export function PhotographPrompt({
         <IconTile icon={Barcode} tone="accent" />
         <View style={styles.titles}>
           <ThemedText role="heading" variant="section">
-            We don’t know this one yet
+            This one’s new to us
           </ThemedText>
           <ThemedText variant="secondary" color="mutedText" isNumeric>
             Barcode {barcode}

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { formatProductSubtitle } from '../../../components/ProductRow';
 import { bandAppearances } from '../../../components/scoreAppearance';
 import { ScoreRing } from '../../../components/ScoreRing';
@@ -18,9 +18,8 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../../../theme/dimensions';
 import { toneColorNames } from '../../../theme/palette';
 import { useTheme } from '../../../theme/useTheme';
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useLayoutConstraints } from '../hooks/useLayoutConstraints';
 
-const MIN_REGULAR_WIDTH = 360;
 const MAX_HEADING_NAME_LENGTH = 32;
 
 function BandPill({ band }: { band: ScoreBand }): ReactElement {
@@ -35,6 +34,7 @@ function BandPill({ band }: { band: ScoreBand }): ReactElement {
         variant="secondary"
         weight="bold"
         color={text}
+        maxFontSizeMultiplier={1.5}
         style={styles.shrinkable}
       >
         {label}
@@ -53,6 +53,7 @@ function StrongCloggerLine({ count }: { count: number }): ReactElement {
         variant="secondary"
         weight="medium"
         color="trigger"
+        maxFontSizeMultiplier={1.5}
         style={styles.shrinkable}
       >
         {count === 1
@@ -75,8 +76,7 @@ export function ProductScoreCard({
 }: ProductScoreCardProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
-  const isLargeText = useIsLargeText();
+  const { isLargeText, isNarrow } = useLayoutConstraints();
   const result = scoreProduct(product);
   const subtitle = formatProductSubtitle(product);
   const isNameCompact =
@@ -109,7 +109,7 @@ export function ProductScoreCard({
   return (
     <SurfaceCard tone={bandAppearances[result.band].tone} isPadded={false}>
       <View style={[styles.summary, isLargeText && styles.stacked]}>
-        <ScoreRing score={getDisplayScore(result)} size={isNarrow ? 96 : 108} />
+        <ScoreRing score={getDisplayScore(result)} size={isNarrow ? 80 : 108} />
         <View style={[styles.texts, !isLargeText && styles.besideRing]}>
           {onEditDetails ? (
             <TouchTarget

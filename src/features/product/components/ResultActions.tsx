@@ -13,6 +13,7 @@ import { scoreProduct } from '../../../domain/products/scoreProduct';
 import { useLogProduct } from '../../../hooks/useLogProduct';
 import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme/dimensions';
+import { useLayoutConstraints } from '../hooks/useLayoutConstraints';
 
 interface ResultActionsProps {
   product: Product;
@@ -25,6 +26,7 @@ export function ResultActions({
 }: ResultActionsProps): ReactElement {
   const navigation = useNavigation();
   const logProduct = useLogProduct();
+  const { isCompact } = useLayoutConstraints();
   const today = useToday();
   const params = { productId: product.id };
   const isUnrated = scoreProduct(product).band === 'unrated';
@@ -45,7 +47,7 @@ export function ResultActions({
         <ActionButton
           label="Full breakdown"
           variant="secondary"
-          icon={List}
+          icon={isCompact ? undefined : List}
           isCompact
           onPress={() => navigation.navigate('FullBreakdown', params)}
           style={styles.half}
@@ -53,7 +55,7 @@ export function ResultActions({
         <ActionButton
           label="Edit ingredients"
           variant={isUnrated ? 'primary' : 'secondary'}
-          icon={Pencil}
+          icon={isCompact ? undefined : Pencil}
           isCompact
           onPress={() => navigation.navigate('EditIngredients', params)}
           style={styles.half}

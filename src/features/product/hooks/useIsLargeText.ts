@@ -1,8 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-const MIN_LARGE_FONT_SCALE = 1.4;
-
-/** True when text is so large that side-by-side content should stack. */
-export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
-}

@@ -1,0 +1,19 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_LARGE_FONT_SCALE = 1.4;
+const MIN_REGULAR_WIDTH = 360;
+
+interface LayoutConstraints {
+  /** Side-by-side content should stack. */
+  isLargeText: boolean;
+  isNarrow: boolean;
+  /** Either of the above; decoration should give its width to text. */
+  isCompact: boolean;
+}
+
+export function useLayoutConstraints(): LayoutConstraints {
+  const { fontScale, width } = useWindowDimensions();
+  const isLargeText = fontScale >= MIN_LARGE_FONT_SCALE;
+  const isNarrow = width < MIN_REGULAR_WIDTH;
+  return { isLargeText, isNarrow, isCompact: isLargeText || isNarrow };
+}
