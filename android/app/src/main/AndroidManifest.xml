@@ -37,5 +37,10 @@
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
       </activity>
+
+      <!-- ML Kit sends usage metrics to Google and has no setting to stop it. Without this service it finds no backend to send them to. -->
+      <service
+        android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery"
+        tools:node="remove" />
     </application>
 </manifest>
