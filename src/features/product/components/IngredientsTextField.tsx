@@ -35,7 +35,7 @@ export function IngredientsTextField({
 
   const hint = ingredients
     ? `${productCategoryAppearances[category].label} · ${formatRecognizedCount(calculateScore({ category, ingredients }))}`
-    : 'In the label’s order, with commas between them or one to a line.';
+    : 'In the label’s order, with commas or one to a line.';
   return (
     <FormTextField
       name="ingredientsText"
