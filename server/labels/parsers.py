@@ -13,7 +13,7 @@ DISCARD_CHUNK_BYTES = 256 * 1024
 
 
 class PhotoUploadParser(MultiPartParser):
-    """Rejects a body that is too large for the in-memory upload handler, the only one configured."""
+    """Rejects a body that is too large for the in-memory upload handler."""
 
     def parse(
         self,

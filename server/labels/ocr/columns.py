@@ -1,21 +1,20 @@
 """Tells the gutter between two columns from other gaps, and splits lines that run across it."""
 
-import cv2
 import numpy as np
 
-from labels.ocr.geometry import END_MARGIN_IN_HEIGHTS, TextLine, measure_luminance, rectify_line
+from labels.ocr.geometry import END_MARGIN_IN_HEIGHTS, TextLine, measure_luminance
 from labels.ocr.inference import Pixels
+from labels.ocr.ink import MIN_ROW_DISTANCE, find_blank_ranges
 
 # Distances are in text heights.
-MIN_PART_WIDTH = 1.5
-MIN_ROW_DISTANCE = 0.45
+MIN_PART_WIDTH = 2.5
 MAX_ROW_DISTANCE = 4.5
 MAX_EDGE_OFFSET = 0.6
-MIN_GUTTER_WIDTH = 0.45
-GUTTER_SEARCH_WIDTH = 2.0
+MIN_GUTTER_WIDTH = 0.7
+MIN_SPACE_WIDTH = 0.2
 
 MIN_EDGE_ROW_COUNT = 2
-MAX_BLANK_CONTRAST_RATIO = 0.3
+MIN_GUTTER_TO_SPACE_RATIO = 1.7
 MIN_GLARE_LUMINANCE_RATIO = 1.06
 
 
@@ -42,39 +41,42 @@ def split_line(image: Pixels, line: TextLine, fragments: list[TextLine]) -> list
 
 def find_column_edges(line: TextLine, fragments: list[TextLine]) -> list[float]:
     """Returns each x inside `line` at which more of the nearby rows start than run across."""
-    margin = (MIN_PART_WIDTH + GUTTER_SEARCH_WIDTH / 2) * line.height
+    margin = MIN_PART_WIDTH * line.height
     tolerance = MAX_EDGE_OFFSET * line.height
     nearby = [
         other
         for other in fragments
-        if MIN_ROW_DISTANCE
-        < abs(other.ys[0] - line.get_y(other.left)) / line.height
-        < MAX_ROW_DISTANCE
+        if abs(other.ys[0] - line.get_y(other.left)) < MAX_ROW_DISTANCE * line.height
+    ]
+    other_rows = [
+        other
+        for other in nearby
+        if abs(other.ys[0] - line.get_y(other.left)) > MIN_ROW_DISTANCE * line.height
     ]
     edges = []
     for x in (
         other.left for other in nearby if line.left + margin < other.left < line.right - margin
     ):
         start_count = sum(abs(other.left - x) < tolerance for other in nearby)
-        crossing_count = sum(other.left + margin < x < other.right for other in nearby)
+        crossing_count = sum(other.left + margin < x < other.right for other in other_rows)
         if start_count >= max(MIN_EDGE_ROW_COUNT, crossing_count):
             edges.append(x)
     return edges
 
 
 def find_gutter(image: Pixels, line: TextLine, edge: float) -> tuple[float, float] | None:
-    """Returns the x range of a blank stretch of `line` that ends near `edge` and is wider than a space."""
-    window = line.cut(edge - GUTTER_SEARCH_WIDTH * line.height, edge + line.height)
-    crop = cv2.cvtColor(rectify_line(image, window), cv2.COLOR_RGB2GRAY)
-    # A vertical rule has no contrast along its length, so it counts as blank.
-    contrasts = np.ptp(crop[len(crop) // 5 : -len(crop) // 5], axis=0)
-    is_blank = contrasts < MAX_BLANK_CONTRAST_RATIO * contrasts.max()
-    margin = END_MARGIN_IN_HEIGHTS * line.height
-    xs = np.linspace(window.left - margin, window.right + margin, len(is_blank) + 1)
-    transitions = np.flatnonzero(np.diff(is_blank, prepend=False, append=False))
-    for left, right in xs[transitions].reshape(-1, 2):
-        is_wide = right - left >= MIN_GUTTER_WIDTH * line.height
-        if is_wide and abs(right - edge) < line.height and left > line.left + line.height:
+    """Returns the x range of a blank stretch that ends near `edge` and is wider than a space."""
+    blanks = find_blank_ranges(image, line)
+    blanks = blanks[
+        (blanks[:, 0] > line.left + line.height) & (blanks[:, 1] < line.right - line.height)
+    ]
+    widths = blanks[:, 1] - blanks[:, 0]
+    space_widths = widths[widths > MIN_SPACE_WIDTH * line.height]
+    min_width = MIN_GUTTER_WIDTH * line.height
+    if len(space_widths) > 2:
+        min_width = max(min_width, MIN_GUTTER_TO_SPACE_RATIO * float(np.median(space_widths)))
+    for left, right in blanks[widths >= min_width]:
+        if abs(right - edge) < line.height:
             return float(left), float(right)
     return None
 

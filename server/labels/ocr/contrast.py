@@ -17,7 +17,7 @@ def stretch_contrast(image: Pixels) -> Pixels:
 
 
 def equalize_line(crop: Pixels) -> Pixels:
-    """Gives every stretch of a rectified line the same contrast, which removes glare and shading."""
+    """Gives a rectified line the same contrast throughout, which removes glare and shading."""
     gray = cv2.GaussianBlur(cv2.cvtColor(crop, cv2.COLOR_RGB2GRAY), (3, 3), 0).astype(np.float32)
     window = np.ones((1, RECOGNITION_HEIGHT // 2), np.uint8)
     lows = cv2.blur(cv2.erode(gray.min(axis=0, keepdims=True), window), window.shape[::-1])

@@ -52,7 +52,7 @@ class CtcDecoder:
         folded = probabilities[:, self._letter_classes] @ self._folding_matrix
         folded[:, 0] = 1 - folded.sum(axis=1)
         log_probabilities = np.log(np.maximum(folded, MIN_PROBABILITY))
-        # A word's frames include the delimiters on both sides, either of which may be a lost letter.
+        # A word's frames include its two delimiters, either of which may be a lost letter.
         bounds = [0, *frames, len(classes)]
         evidence = {
             create_key(word.group()): log_probabilities[

@@ -19,7 +19,7 @@ MIN_COMPONENT_AREA = 12
 MAX_COMPONENT_COUNT = 400
 # The detector marks only the core of a line; the text is this many times as high.
 HEIGHT_PER_CORE_THICKNESS = 2.6
-# Lines with a thinner core, in map pixels, merge or break, so they are detected again at a larger scale.
+# Lines with a thinner core, in map pixels, merge or break, and are detected again, enlarged.
 MIN_CORE_THICKNESS = 3.6
 TARGET_CORE_THICKNESS = 6.0
 MIN_DIRECTIONAL_ELONGATION = 3.0
@@ -45,7 +45,7 @@ class Component:
 
 
 def detect_fragments(models: OcrModels, image: Pixels) -> list[list[TextLine]]:
-    """Return the line fragments grouped by text direction, dominant direction first.
+    """Returns the line fragments grouped by text direction, dominant direction first.
 
     A direction is known only modulo 180 degrees.
     """
@@ -53,7 +53,7 @@ def detect_fragments(models: OcrModels, image: Pixels) -> list[list[TextLine]]:
     components = refine_small_print(models, image, components)
     directional = [component for component in components if component.has_direction]
     compact = [component for component in components if not component.has_direction]
-    groups = []
+    groups: list[list[TextLine]] = []
     while directional and len(groups) < 2:
         angle = find_dominant_angle(directional)
         aligned = [
@@ -96,7 +96,7 @@ def detect_components(
 
 
 def find_regions(mask: NDArray[np.bool_]) -> list[tuple[NDArray[np.intp], NDArray[np.intp]]]:
-    """Return the column and row indices of the largest connected regions."""
+    """Returns the column and row indices of the largest connected regions."""
     _, labels, statistics, _ = cv2.connectedComponentsWithStats(
         mask.astype(np.uint8), connectivity=4
     )
@@ -112,7 +112,7 @@ def find_regions(mask: NDArray[np.bool_]) -> list[tuple[NDArray[np.intp], NDArra
 def refine_small_print(
     models: OcrModels, image: Pixels, components: list[Component]
 ) -> list[Component]:
-    """Detect again, on the region that holds text, when much of that text is too small for the coarse pass."""
+    """Detects again, in the region of the text, when much of it is too small for one pass."""
     lines = [component for component in components if component.has_direction]
     small_lines = [line for line in lines if line.thickness < MIN_CORE_THICKNESS * line.pixel_size]
     if sum(line.length for line in small_lines) <= 0.3 * sum(line.length for line in lines):
@@ -127,7 +127,7 @@ def refine_small_print(
 
 
 def find_dominant_angle(components: list[Component]) -> float:
-    """Return the mean angle of the longest group of near-parallel components, from -90 to 90 degrees."""
+    """Returns the mean angle, in radians, of the longest group of near-parallel components."""
     # Doubling maps an angle and its opposite to the same point of the unit circle.
     directions = np.exp(2j * np.array([component.angle for component in components]))
     weights = np.array([component.length**2 / component.thickness for component in components])
@@ -137,7 +137,7 @@ def find_dominant_angle(components: list[Component]) -> float:
 
 
 def trace_lines(component: Component, angle: float) -> list[TextLine]:
-    """Rasterize the component in the upright frame and fit a centre curve to each line in it."""
+    """Rasterizes the component in the upright frame and fits a centre curve to each line in it."""
     xs, ys = rotate_points(
         component.xs / component.pixel_size, component.ys / component.pixel_size, -angle
     )
@@ -159,7 +159,7 @@ def trace_lines(component: Component, angle: float) -> list[TextLine]:
 
 
 def remove_bridges(mask: NDArray[np.bool_]) -> NDArray[np.bool_]:
-    """Erase the places where the cores of stacked lines touch, which are vertical runs of twice the usual length."""
+    """Erases the contacts between stacked lines: vertical runs of twice the usual length."""
     run_counts = (mask[1:] & ~mask[:-1]).sum(axis=0)
     is_stacked = run_counts > 1
     if is_stacked.mean() < 0.1:
@@ -167,13 +167,13 @@ def remove_bridges(mask: NDArray[np.bool_]) -> NDArray[np.bool_]:
     run_length = np.median(mask.sum(axis=0)[is_stacked] / run_counts[is_stacked])
     kernel = np.ones((round(2 * run_length) | 1, 3), np.uint8)
     bridges = cv2.morphologyEx(mask.astype(np.uint8), cv2.MORPH_OPEN, kernel[:, :1], borderValue=0)
-    return mask & (cv2.dilate(bridges, kernel) == 0)
+    return np.asarray(mask & (cv2.dilate(bridges, kernel) == 0), np.bool_)
 
 
 def fit_centre_curve(
     columns: NDArray[np.intp], rows: NDArray[np.intp]
 ) -> tuple[Coordinates, Coordinates, float]:
-    """Return the x and y coordinates of a smoothed centre curve, and the region's median thickness."""
+    """Returns the x and y coordinates of a smoothed centre curve, and the typical thickness."""
     pixel_counts = np.bincount(columns)
     xs = np.flatnonzero(pixel_counts)
     ys = np.bincount(columns, weights=rows)[xs] / pixel_counts[xs]

@@ -17,7 +17,7 @@ MAX_CROP_WIDTH = 3200
 
 @dataclass(frozen=True, eq=False)
 class TextLine:
-    """A centre curve, sampled left to right in the upright frame, and the text height, in photo pixels.
+    """A centre curve, left to right in the upright frame, and the text height, in pixels.
 
     The upright frame is the photo's frame rotated by `angle` radians, so that text runs along +x.
     """
@@ -54,7 +54,7 @@ class TextLine:
         return TextLine(xs, np.interp(xs, self.xs, self.ys), self.height, self.angle)
 
     def extend(self, distance: float) -> "TextLine":
-        """Lengthen both ends by `distance` along their tangents."""
+        """Lengthens both ends by `distance` along their tangents."""
         span = min(1.5 * self.height, self.width)
         left_slope = (self.get_y(self.left + span) - self.ys[0]) / span
         right_slope = (self.ys[-1] - self.get_y(self.right - span)) / span
@@ -73,7 +73,7 @@ def rotate_points(
 
 
 def rectify_line(image: Pixels, line: TextLine, horizontal_scale: float = 1.0) -> Pixels:
-    """Resample `image` along the line's centre curve into a crop of height RECOGNITION_HEIGHT.
+    """Resamples `image` along the line's centre curve into a crop of height RECOGNITION_HEIGHT.
 
     Columns stay vertical in the upright frame, as letters do on a cylinder.
     """

@@ -1,7 +1,8 @@
 """Runs the detection and recognition models that the RapidOCR package ships.
 
-The models are opened with ONNX Runtime, not through `RapidOCR()`: its pipeline reduces the detector's mask to
-rectangles, which drops curved lines, and its loader downloads a model when a checksum differs.
+The models are opened with ONNX Runtime, not through `RapidOCR()`: its pipeline reduces the
+detector's mask to rectangles, which drops curved lines, and its loader downloads a model when a
+checksum differs.
 """
 
 from collections.abc import Sequence
@@ -35,7 +36,7 @@ def create_session(model_name: str, thread_count: int) -> InferenceSession:
 
 
 def convert_to_tensor(image: Pixels) -> NDArray[np.float32]:
-    """Return a batch of one channel-first BGR image with values from -1 to 1."""
+    """Returns a batch of one channel-first BGR image with values from -1 to 1."""
     tensor = image.transpose(2, 0, 1)[np.newaxis, ::-1].astype(np.float32, order="C")
     tensor /= 127.5
     tensor -= 1
@@ -54,7 +55,7 @@ class OcrModels:
         self._decoder = CtcDecoder(characters)
 
     def detect_text(self, image: Pixels) -> NDArray[np.float32]:
-        """Return each pixel's probability of lying on the core of a text line.
+        """Returns each pixel's probability of lying on the core of a text line.
 
         Both sides of `image` must be multiples of DETECTION_STRIDE.
         """
@@ -64,7 +65,7 @@ class OcrModels:
         return output
 
     def recognize_lines(self, crops: Sequence[Pixels]) -> list[Recognition]:
-        """Recognize one line of text in each crop, whose height must be RECOGNITION_HEIGHT."""
+        """Recognizes one line of text in each crop, whose height must be RECOGNITION_HEIGHT."""
         return list(self._executor.map(self._recognize_line, crops))
 
     def _recognize_line(self, crop: Pixels) -> Recognition:

@@ -7,6 +7,7 @@ import numpy as np
 from labels.ocr.columns import is_glare, split_at_gutters
 from labels.ocr.geometry import TextLine
 from labels.ocr.inference import Pixels
+from labels.ocr.ink import MIN_ROW_DISTANCE, extend_over_ink
 
 # Distances are in text heights.
 MAX_WORD_GAP = 0.9
@@ -14,11 +15,11 @@ MAX_JUSTIFIED_GAP = 3.0
 MAX_GLARE_GAP = 7.0
 MAX_OCCLUDED_GAP = 14.0
 MAX_BASELINE_OFFSET = 0.4
-MIN_LINE_PITCH = 0.45
 MAX_PARAGRAPH_PITCH = 1.7
 MAX_LINK_DISTANCE = 3.5
 
 MAX_HEIGHT_RATIO = 1.7
+MIN_EXTENDED_ASPECT_RATIO = 4
 
 
 @dataclass(frozen=True)
@@ -55,6 +56,12 @@ class Layout:
 
 def build_layout(image: Pixels, fragments: list[TextLine]) -> Layout:
     lines = split_at_gutters(image, join_fragments(image, fragments), fragments)
+    lines = [
+        extend_over_ink(image, line, lines)
+        if line.aspect_ratio > MIN_EXTENDED_ASPECT_RATIO
+        else line
+        for line in lines
+    ]
     lines.sort(key=lambda line: float(line.ys.mean()))
     successors = {index: find_successor(line, lines) for index, line in enumerate(lines)}
     return Layout(
@@ -139,7 +146,7 @@ def find_successor(line: TextLine, lines: list[TextLine]) -> int | None:
     pitches = {}
     for index, other in enumerate(lines):
         pitch = measure_pitch(line, other)
-        if pitch is not None and MIN_LINE_PITCH < pitch / line.height < MAX_LINK_DISTANCE:
+        if pitch is not None and MIN_ROW_DISTANCE < pitch / line.height < MAX_LINK_DISTANCE:
             pitches[index] = pitch
     if not pitches:
         return None

@@ -51,7 +51,7 @@ class PageReader:
         return self._models.recognize_lines([rectify_line(self._image, line) for line in lines])
 
     def recognize(self, indices: Iterable[int]) -> list[int]:
-        """Recognizes the unread lines among `indices` that fit the budget, and returns their indices."""
+        """Recognizes the unread lines among `indices` that fit the budget, and returns those."""
         unread = []
         for index in dict.fromkeys(indices):
             if index not in self.recognitions and self._remaining_length > 0:
@@ -89,7 +89,7 @@ class PageReader:
         )
 
     def is_legible(self) -> bool:
-        """Returns whether the page has running text, and nearly all of it was read with confidence."""
+        """Returns whether the page has running text, most of it read with confidence."""
         long_indices = (
             set(self.layout.find_lines(MIN_RUNNING_TEXT_ASPECT_RATIO)) & self.recognitions.keys()
         )

@@ -86,7 +86,10 @@ def test_returns_single_ingredient_after_heading(extract_ingredients):
 
 
 def test_joins_active_and_inactive_ingredients(extract_ingredients):
-    text = f"Active ingredient: Zinc Oxide 10%\nUses: helps prevent sunburn\nInactive ingredients: {NAMES_TEXT}"
+    text = (
+        "Active ingredient: Zinc Oxide 10%\nUses: helps prevent sunburn\n"
+        f"Inactive ingredients: {NAMES_TEXT}"
+    )
     assert extract_ingredients(text) == ["Zinc Oxide 10%", *NAMES]
 
 

@@ -1,4 +1,5 @@
 import numpy as np
+import pytest
 
 from labels.ocr.geometry import TextLine
 from labels.ocr.layout import build_layout
@@ -16,7 +17,7 @@ def draw_fragments(fragments):
     for fragment in fragments:
         y = int(fragment.ys[0])
         for x in range(int(fragment.left), int(fragment.right), 8):
-            image[y - 4 : y + 4, x : x + 5] = 0
+            image[y - 3 : y + 3, x : x + 5] = 0
     return image
 
 
@@ -55,3 +56,14 @@ def test_splits_fragment_that_spans_a_gutter():
 def test_keeps_title_that_spans_two_columns():
     fragments = [create_fragment(20, 570, 30), *create_columns([75, 100])]
     assert get_spans(build_layout(draw_fragments(fragments), fragments))[0] == (20, 570)
+
+
+def test_extends_line_over_undetected_words():
+    image = draw_fragments([create_fragment(20, 570, y) for y in (30, 55)])
+    fragments = [create_fragment(20, 570, 30), create_fragment(120, 570, 55)]
+    assert get_spans(build_layout(image, fragments))[1] == pytest.approx((20, 570), abs=3)
+
+
+def test_does_not_extend_last_line_of_a_paragraph():
+    fragments = [create_fragment(20, 570, 30), create_fragment(20, 200, 55)]
+    assert get_spans(build_layout(draw_fragments(fragments), fragments))[1] == (20, 200)

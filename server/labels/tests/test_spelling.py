@@ -39,6 +39,8 @@ def test_keeps_known_word_even_when_another_was_almost_as_likely(vocabulary):
         ("Cl 7749O", "CI 77490"),
         ("CETYLALCOHOL", "CETYL ALCOHOL"),
         ("Dimeth icone", "Dimethicone"),
+        ("Hydro de", "Hydroxide"),
+        ("AlcoholBakuchiol", "Alcohol Bakuchiol"),
         ("Bakuchiol", "Bakuchiol"),
         ("farine de blé", "farine de blé"),
     ],

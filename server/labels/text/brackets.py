@@ -25,7 +25,7 @@ def pair_brackets(text: str) -> tuple[dict[int, int], list[int]]:
 
 
 def mask_brackets(text: str) -> str:
-    """Replaces the content of paired brackets with underscores, so patterns see only the top level."""
+    """Replaces the content of paired brackets with underscores, leaving only the top level."""
     characters = list(text)
     for start, end in pair_brackets(text)[0].items():
         characters[start + 1 : end] = "_" * (end - start - 1)

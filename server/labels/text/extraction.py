@@ -5,10 +5,10 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 
 from labels.text.evidence import WordEvidence
-from labels.text.list_end import OPEN_ENDINGS, find_list_end
+from labels.text.headings import Heading, find_headings
+from labels.text.list_end import OPEN_ENDINGS, find_list_end, get_first_item
 from labels.text.normalization import fold_text
 from labels.text.passages import Page, Passage, build_passage
-from labels.text.headings import Heading, find_headings
 from labels.text.phrases import STATEMENT_PATTERN, count_prose_words
 from labels.text.separators import find_full_stops, find_separators
 from labels.text.splitting import split_ingredients
@@ -56,7 +56,9 @@ class ListExtractor:
         candidates = list(self._find_headed_lists())
         used_indices = {index for candidate in candidates for index in candidate.line_indices}
         candidates += self._find_unheaded_lists(used_indices)
-        combined = [append_continuation(candidate, candidates) for candidate in candidates]
+        combined = [
+            append_continuation(candidate, candidates, self._page) for candidate in candidates
+        ]
         return max(combined, key=self._score_list, default=None)
 
     def _score_list(self, candidate: IngredientList) -> float:
@@ -98,12 +100,12 @@ class ListExtractor:
         boundaries = [*find_full_stops(line_text), *re.finditer(":", line_text)]
         for start in [0, *sorted(boundary.end() for boundary in boundaries)]:
             rest = line_text[start:]
-            first_item = re.split(r"[,:]", rest)[0]
-            is_heading = rest.startswith(
-                f"{first_item}:"
-            ) and not self._vocabulary.count_known_words(first_item)
+            first_item = get_first_item(text[start:])
+            prefix, colon, _ = first_item.partition(":")
+            is_heading = colon and not self._vocabulary.count_known_words(prefix)
+            ends_sentence = text[start + len(first_item) :].startswith((".\n", ".\f", "\f"))
             is_known = self._vocabulary.calculate_known_share(rest) >= MIN_KNOWN_SHARE
-            if is_known and not is_heading and not count_prose_words(rest):
+            if is_known and not (is_heading or ends_sentence or count_prose_words(rest)):
                 return start
         return None
 
@@ -149,16 +151,20 @@ def find_sentence_lines(passage: Passage, offset: int) -> list[int]:
     return [index for index, start in passage.line_offsets.items() if start < end]
 
 
-def append_continuation(first: IngredientList, candidates: list[IngredientList]) -> IngredientList:
-    """Appends the inactive ingredients to the active ones, or a second column to the first."""
-    if first.heading is None:
-        return first
+def append_continuation(
+    first: IngredientList, candidates: list[IngredientList], page: Page
+) -> IngredientList:
+    """Joins the parts of a list: active and inactive, two columns, or two sides of a false end."""
+    next_index = page[first.line_indices[-1]].successor
     for second in candidates:
-        is_inactive_part = (
-            first.heading.is_active and second.heading and not second.heading.is_active
-        )
-        is_next_column = first.is_unfinished and second.heading is None
-        if is_inactive_part or is_next_column:
+        if second.heading:
+            is_continuation = bool(
+                first.heading and first.heading.is_active and not second.heading.is_active
+            )
+        else:
+            is_next_column = first.heading is not None and first.is_unfinished
+            is_continuation = is_next_column or second.line_indices[0] == next_index
+        if is_continuation:
             return IngredientList(
                 first.ingredients + second.ingredients,
                 first.heading,

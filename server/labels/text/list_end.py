@@ -109,10 +109,14 @@ def continues_list(before: str, after: str, vocabulary: Vocabulary) -> bool:
     lookahead = after[:LOOKAHEAD_LENGTH].split(PARAGRAPH_BREAK)[0]
     uses_full_stops = len(find_full_stops(before)) >= len(find_separators(before))
     is_followed_by_item = after[len(first_item) :][:1] != "." or uses_full_stops
+    has_several_items = len(find_separators(lookahead)) >= 2
+    min_known_share = (
+        MAX_OTHER_TEXT_KNOWN_SHARE if has_several_items else MIN_CONTINUATION_KNOWN_SHARE
+    )
     return (
         is_followed_by_item
         and len(first_item) < len(lookahead.rstrip())
-        and vocabulary.calculate_known_share(lookahead) >= MIN_CONTINUATION_KNOWN_SHARE
+        and vocabulary.calculate_known_share(lookahead) >= min_known_share
         and not count_prose_words(lookahead)
     )
 

@@ -8,10 +8,11 @@ from labels.text.normalization import split_words
 STATEMENTS = (
     r"(?:may|can|might) (?:also )?contain",
     r"(?:also |this product )?contains?\b(?!\W*(?:less|not? more|up to|under|one or|two|\d|<))",
-    r"allerg(?:y|en|ie)|for allerg|any allerg|traces? (?:of|de|d'|event)|free (?:from|of)",
+    r"allerg(?:y|en|ie)|for allerg|any allerg|traces? (?:of|de|d'|event)|free (?:[ft]rom|of)",
     r"peut contenir|contient\b|puede contener|contiene\b|pode conter|contem\b|puo contenere",
     r"kann spuren|kann .{0,40} enthalten|enthalt\b|kan (?:sporen|.{0,40} bevatten)|bevat\b",
-    r"does not contain|(?:formulated|made) without|no artificial|(?:facility|factory|equipment) (?:that|which)",
+    r"does not contain|(?:formulated|made) without|no artificial",
+    r"(?:facility|factory|equipment) (?:that|which)",
 )
 SECTION_STARTS = (
     # Nutrition
@@ -26,7 +27,8 @@ SECTION_STARTS = (
     r"anwendung|mindestens haltbar|kuhl und|trocken lagern|other information|questions\b",
     # Origin and production
     r"(?:made|produced|packed|packaged|processed|bottled) (?:in|by|for|on|under)\b",
-    r"manufactured|distributed|dist\. by|marketed|imported|mf[gd]\b|mktd\b|product of\b",
+    r"manufactured|distributed|dist\. by|marketed|imported (?:by|from|and)",
+    r"mf[gd]\b|mktd\b|product of\b",
     r"fabrique|fabricado|hergestellt|distribue|elaborado|prodotto (?:in|da)|conditionne sous",
     r"net (?:wt|weight|quantity|content|vol)|poids net|batch\b|lot no|www\.|https?:",
     r"(?:code )?f\.? [il1]\.? l\b\.? [a-z#]?\.? \d",

@@ -11,13 +11,13 @@ from labels.text.vocabulary import QUALIFIER_PATTERN, NameIndex, Vocabulary
 GAP_PATTERN = re.compile(r"(?<=[\w)\]%])(?:\s*[-:]\s*|\s+|(?<=\)))(?=[^\W_])")
 CONJUNCTION_PATTERN = re.compile(r"\s(?:and|&|et|y|und)\s", re.IGNORECASE)
 CONNECTING_KEYS = frozenset(split_keys("and or with of from as in et de"))
-MAX_NAME_GAP_COUNT = 10
+MAX_STATE_COUNT = 16
 MAX_BOUNDARY_LOG_ODDS = 4.0
 
 
 @dataclass(frozen=True)
 class SegmentationWeights:
-    """Log odds. A split is made when its names and boundaries score more than the whole item."""
+    """Terms of the log odds of a split. `known_name` counts once for each side of it."""
 
     known_name: float
     boundary: float
@@ -27,7 +27,7 @@ class SegmentationWeights:
 
 
 SKINCARE_WEIGHTS = SegmentationWeights(
-    known_name=3, boundary=-5, line_break=1, closing_bracket=1, colon=0
+    known_name=3, boundary=-5, line_break=1, closing_bracket=1, colon=-1
 )
 # Food names combine freely, and a wrong split would find milk in "hemp milk".
 # A colon joins an additive to its class.
@@ -36,26 +36,43 @@ FOOD_WEIGHTS = SegmentationWeights(
 )
 
 
+@dataclass(frozen=True)
+class Segmentation:
+    """The names up to a gap. `gap_score` applies once the name at `next_offset` is chosen."""
+
+    score: float
+    parts: list[str]
+    is_last_known: bool
+    gap_score: float
+    next_offset: int
+
+
 def segment_item(item: str, names: NameIndex, weights: SegmentationWeights) -> list[str]:
     """Returns the most likely sequence of names in `item`, by dynamic programming over its gaps."""
     if names.has_name(item):
         return [item]
-    # Each state is the best segmentation up to a gap: its score, its names, and the next offset.
-    states: list[tuple[float, list[str], int]] = [(0.0, [], 0)]
+    empty = Segmentation(0, [], False, 0, 0)
+    states: list[Segmentation] = []
     gaps = [
         (*gap.span(), score_gap(item, gap, names, weights))
         for gap in GAP_PATTERN.finditer(mask_brackets(item))
     ]
     for gap_start, gap_end, gap_score in [*gaps, (len(item), len(item), 0.0)]:
-        extensions = []
-        for score, parts, start in [states[0], *states[1:][-MAX_NAME_GAP_COUNT:]]:
-            name = item[start:gap_start]
+        if gap_score == -math.inf:
+            continue
+        best: dict[bool, Segmentation] = {}
+        for state in [empty, *states[-MAX_STATE_COUNT:]]:
+            name = item[state.next_offset : gap_start]
             is_known = names.has_name(name) or all(map(names.has_name, name.split("/")))
-            extensions.append(
-                (score + weights.known_name * is_known + gap_score, [*parts, name], gap_end)
-            )
-        states.append(max(extensions, key=lambda state: state[0]))
-    return states[-1][1]
+            score = state.score
+            if state.parts:
+                score += state.gap_score + weights.known_name * (state.is_last_known + is_known)
+            if is_known not in best or score > best[is_known].score:
+                best[is_known] = Segmentation(
+                    score, [*state.parts, name], is_known, gap_score, gap_end
+                )
+        states += best.values()
+    return max(best.values(), key=lambda state: state.score).parts
 
 
 def score_gap(

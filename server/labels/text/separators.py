@@ -2,6 +2,7 @@
 
 import re
 
+MIN_COMMAS_PER_STRAY_BULLET = 8
 BULLETS = "·•∙●▪■◦|"
 # A comma between digits belongs to a number or a name: "0,25%", "1,2-Hexanediol".
 COMMA = r"(?<!\d),|,(?!\d)|(?<=\d{3}),|,(?=\d+,\d-)"
@@ -26,6 +27,12 @@ def find_separators(text: str) -> list[re.Match[str]]:
     if uses_dash_separators(text):
         separators += DASH_PATTERN.finditer(text)
     return sorted(separators, key=lambda separator: separator.start())
+
+
+def remove_stray_bullets(text: str) -> str:
+    """Among many commas a rare bullet is a speck, or a comma that segmentation will restore."""
+    is_stray = text.count("·") * MIN_COMMAS_PER_STRAY_BULLET <= text.count(",")
+    return re.sub(r" ?· ?", " ", text) if is_stray else text
 
 
 def find_full_stops(text: str) -> list[re.Match[str]]:

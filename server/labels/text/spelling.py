@@ -9,19 +9,23 @@ from labels.text.evidence import WordEvidence, calculate_log_likelihood
 from labels.text.normalization import WORD_PATTERN, create_key, fold_text
 from labels.text.vocabulary import Vocabulary
 
-MIN_CORRECTABLE_LENGTH = 4
+MIN_CORRECTABLE_LENGTH = 3
+MIN_JOINED_WORD_LENGTH = 4
+MIN_BROKEN_WORD_LENGTH = 6
 CHARACTERS_PER_EDIT = 4
 MAX_EDIT_COUNT = 4
 MAX_CANDIDATE_COUNT = 6
+MAX_ERASED_LETTER_COUNT = 2
 # Natural logarithms of likelihood ratios. A known word earns 1 per character, up to the maximum.
 MAX_KNOWN_WORD_BONUS = 6
 CONTEXT_BONUS = 2
-UNOBSERVED_EDIT_COST = 7
+UNOBSERVED_EDIT_COST = 7.0
 MIN_SCORE_MARGIN = 1
 MIN_JOINED_BOUNDARY_LOG_ODDS = 1
 WRAPPED_WORD_PATTERN = re.compile(r"([^\W_]+)([-‐–.]?)[\n\f](?=([^\W_]+))")
 ADJACENT_WORDS_PATTERN = re.compile(r"([^\W\d_]+) (?=([^\W\d_]+))")
 COLOR_INDEX_PATTERN = re.compile(r"\bC\.?[Il1i]\.? ?([\dOo]{5})\b")
+CASE_CHANGE_PATTERN = re.compile(r"(?<=[a-z]{3})(?=[A-HJ-Z][a-z]{3})")
 NUMBER_PATTERN = re.compile(r"\b(?:\d[\dO]*O[\dO]*|O(?=[.,]\d))\b")
 
 
@@ -35,7 +39,9 @@ def join_wrapped_words(text: str, vocabulary: Vocabulary) -> str:
             return left
         if hyphen in ("", "."):
             return match.group()
-        is_compound = are_words or not (left[-1].isalpha() and right[0].isalpha())
+        is_compound = vocabulary.is_known_word(left) or not (
+            left[-1].isalpha() and right[0].isalpha()
+        )
         changes_case = left[-1].islower() and right[0].isupper()
         return f"{left}-" if is_compound or changes_case else left
 
@@ -50,7 +56,7 @@ def correct_spelling(text: str, vocabulary: Vocabulary, evidence: WordEvidence) 
     """
     text = COLOR_INDEX_PATTERN.sub(lambda code: f"CI {code[1].upper().replace('O', '0')}", text)
     text = NUMBER_PATTERN.sub(lambda number: number.group().replace("O", "0"), text)
-    text = join_broken_words(text, vocabulary)
+    text = join_broken_words(CASE_CHANGE_PATTERN.sub(" ", text), vocabulary)
     words = list(WORD_PATTERN.finditer(text))
     keys = ["", *(create_key(word.group()) for word in words), ""]
     for index, word in reversed(list(enumerate(words, start=1))):
@@ -68,15 +74,39 @@ def correct_spelling(text: str, vocabulary: Vocabulary, evidence: WordEvidence) 
 
 
 def join_broken_words(text: str, vocabulary: Vocabulary) -> str:
-    def join(match: re.Match[str]) -> str:
+    """Rejoins a known word that has a space in it, where glare may also have erased letters."""
+    for match in reversed(list(ADJACENT_WORDS_PATTERN.finditer(text))):
         left, right = match.groups()
-        are_words = vocabulary.is_known_word(left) and vocabulary.is_known_word(right)
-        is_broken = (
-            not are_words and len(left + right) > 5 and vocabulary.is_known_word(left + right)
-        )
-        return left if is_broken else match.group()
+        end = match.start(2) + len(right)
+        is_intact = text[match.start() : end] == f"{left} {right}"
+        if is_intact and (word := find_broken_word(left, right, vocabulary)):
+            text = text[: match.start()] + respell_word(left + right, word) + text[end:]
+    return text
 
-    return ADJACENT_WORDS_PATTERN.sub(join, text)
+
+def find_broken_word(left: str, right: str, vocabulary: Vocabulary) -> str | None:
+    left_key, right_key = create_key(left), create_key(right)
+    key = left_key + right_key
+    if len(key) < MIN_BROKEN_WORD_LENGTH or {left_key, right_key} <= vocabulary.words.keys():
+        return None
+    if key in vocabulary.words:
+        return vocabulary.words[key]
+    if any(len(part) > 3 and part in vocabulary.words for part in (left_key, right_key)):
+        return None
+    nearby_keys = process.extract(
+        key,
+        vocabulary.words.keys(),
+        scorer=Levenshtein.distance,
+        score_cutoff=MAX_ERASED_LETTER_COUNT,
+    )
+    words = [
+        word
+        for word, distance, _ in nearby_keys
+        if len(word) == len(key) + distance
+        and word.startswith(left_key)
+        and word.endswith(right_key)
+    ]
+    return vocabulary.words[words[0]] if len(words) == 1 else None
 
 
 def split_joined_words(key: str, vocabulary: Vocabulary) -> list[str]:
@@ -99,7 +129,7 @@ def split_joined_words(key: str, vocabulary: Vocabulary) -> list[str]:
 def can_be_adjacent(left_key: str, right_key: str, vocabulary: Vocabulary) -> bool:
     if (left_key, right_key) in vocabulary.word_pairs:
         return True
-    is_long = min(len(left_key), len(right_key)) >= MIN_CORRECTABLE_LENGTH
+    is_long = min(len(left_key), len(right_key)) >= MIN_JOINED_WORD_LENGTH
     return (
         is_long
         and vocabulary.skincare.estimate_boundary_log_odds(left_key, right_key)
@@ -108,7 +138,7 @@ def can_be_adjacent(left_key: str, right_key: str, vocabulary: Vocabulary) -> bo
 
 
 def find_nearest_word(keys: list[str], vocabulary: Vocabulary, evidence: WordEvidence) -> list[str]:
-    """Returns the key of the one word that clearly explains the middle of three keys, or nothing."""
+    """Returns the key of the one word that clearly explains the middle of `keys`, or nothing."""
     previous_key, key, next_key = keys
     frames = evidence.get(key)
     max_distance = min(1 + len(key) // CHARACTERS_PER_EDIT, MAX_EDIT_COUNT)

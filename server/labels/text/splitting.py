@@ -12,7 +12,7 @@ from labels.text.segmentation import (
     segment_item,
     split_final_conjunction,
 )
-from labels.text.separators import BULLETS, find_full_stops, find_separators
+from labels.text.separators import BULLETS, find_full_stops, find_separators, remove_stray_bullets
 from labels.text.spelling import correct_spelling, join_wrapped_words
 from labels.text.vocabulary import Vocabulary
 
@@ -27,7 +27,7 @@ TRAILING_CODE_PATTERN = re.compile(
 
 
 def split_ingredients(text: str, vocabulary: Vocabulary, evidence: WordEvidence) -> list[str]:
-    text = remove_clauses(join_wrapped_words(text, vocabulary))
+    text = remove_clauses(join_wrapped_words(remove_stray_bullets(text), vocabulary))
     text = correct_spelling(text, vocabulary, evidence)
     items = [item for item in split_at_separators(text) if is_ingredient(item, vocabulary)]
     if not items:
@@ -56,7 +56,8 @@ def remove_clauses(text: str) -> str:
 def split_at_separators(text: str) -> list[str]:
     masked_text = mask_brackets(text)
     spans = [match.span() for match in find_separators(masked_text) + find_full_stops(masked_text)]
-    items, item_start = [], 0
+    items: list[str] = []
+    item_start = 0
     for start, end in [*sorted(spans), (len(text), len(text))]:
         item = FOOTNOTE_MARK_PATTERN.sub("", text[item_start:start]).strip(EDGE_CHARACTERS)
         item_start = end

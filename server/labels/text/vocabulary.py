@@ -4,14 +4,15 @@ import json
 import math
 import re
 from collections import Counter
-from collections.abc import Iterable
-from itertools import pairwise
+from collections.abc import Iterable, Sequence
+from itertools import chain, pairwise
 from pathlib import Path
 
 from labels.text.normalization import WORD_PATTERN, create_key, split_keys
 
 QUALIFIER_PATTERN = re.compile(r"\([^()]*\)|\[[^\[\]]*\]|[\d.,]+\s*%")
 MIN_WORD_LENGTH = 3
+MIN_SKINCARE_WORD_MARGIN = 2
 
 
 class NameIndex:
@@ -54,15 +55,18 @@ class NameIndex:
 class Vocabulary:
     """Every index is keyed by `create_key`."""
 
-    def __init__(self, food_names: list[str], skincare_names: list[str]) -> None:
+    def __init__(
+        self, food_names: list[str], skincare_names: list[str], other_words: Sequence[str] = ()
+    ) -> None:
         self.food = NameIndex(food_names)
         self.skincare = NameIndex(skincare_names)
         self.word_pairs = self.food.word_pairs | self.skincare.word_pairs
-        self.words = {
-            create_key(word): word.lower()
-            for name in reversed(skincare_names + food_names)
-            for word in WORD_PATTERN.findall(name)
-        }
+        plurals = map(pluralize_word, WORD_PATTERN.findall(" ".join(food_names)))
+        self.words: dict[str, str] = {}
+        for word in WORD_PATTERN.findall(
+            " ".join([*skincare_names, *food_names, *other_words, *plurals])
+        ):
+            self.words.setdefault(create_key(word), word.lower())
 
     def is_known_name(self, text: str) -> bool:
         """Returns whether `text`, or one of the synonyms between its slashes, is a name."""
@@ -86,10 +90,18 @@ class Vocabulary:
         return known_length / max(sum(map(len, keys)), 1)
 
     def is_skincare_text(self, text: str) -> bool:
-        keys = split_keys(text)
-        return sum(key in self.skincare.word_counts for key in keys) > sum(
-            key in self.food.word_counts for key in keys
-        )
+        """Returns whether `text` has clearly more words of skincare names than of food names."""
+        food, skincare = self.food.word_counts, self.skincare.word_counts
+        margin = sum((key in skincare) - (key in food) for key in split_keys(text))
+        return margin >= MIN_SKINCARE_WORD_MARGIN
+
+
+def pluralize_word(word: str) -> str:
+    if word.endswith("s") or len(word) < MIN_WORD_LENGTH or not word.isalpha():
+        return word
+    if word.endswith("ry"):
+        return f"{word[:-1]}ies"
+    return f"{word}es" if word.endswith(("ch", "sh", "to")) else f"{word}s"
 
 
 def load_names(directory: Path) -> list[str]:
@@ -104,7 +116,16 @@ def load_names(directory: Path) -> list[str]:
     return names
 
 
+def load_rule_words(path: Path) -> list[str]:
+    """Returns the words that the app accepts around a name, such as "organic" and "diced"."""
+    rules = json.loads(path.read_text(encoding="utf-8"))
+    return [*rules["qualifiers"], *rules["forms"], *chain.from_iterable(rules["wordSets"].values())]
+
+
 def load_vocabulary(dictionary_directory: Path) -> Vocabulary:
+    rule_paths = sorted((dictionary_directory / "rules").glob("*.json"))
     return Vocabulary(
-        load_names(dictionary_directory / "food"), load_names(dictionary_directory / "skincare")
+        load_names(dictionary_directory / "food"),
+        load_names(dictionary_directory / "skincare"),
+        [word for path in rule_paths for word in load_rule_words(path)],
     )
