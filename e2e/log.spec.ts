@@ -36,7 +36,7 @@ test('acceptance check 6: "Log it" puts one entry with its time and score in tod
 
   await expect(
     page.getByRole('button', { name: ENTRY_LABEL }),
-  ).toHaveAccessibleName(/^Apple, 1:2\d\sPM · 1 serving, Score 100 out of 100/);
+  ).toHaveAccessibleName(/^Apple, 1:2\d\sPM · 1\sserving, Score 100 out of 100/);
 });
 
 test('acceptance check 7: a swiped entry is gone, and still gone after a restart', async ({
@@ -270,7 +270,7 @@ test.describe('faults reported in other diaries', () => {
     await app.openTab('Log');
 
     await expect(getEntryRow(page, 'Apple')).toHaveAccessibleName(
-      /1\.5 servings/,
+      /1\.5\sservings/,
     );
   });
 
