@@ -17,6 +17,7 @@ from catalogue.search.vocabulary import find_corrections
 
 PAGE_SIZE = 20
 MAX_TERM_COUNT = 16
+MIN_NAME_WORD_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -36,6 +37,8 @@ def search_products(query: str, category: str | None = None, offset: int = 0) ->
     if not words:
         return SearchPage([])
     matches, corrected_query = find_matches_with_correction(words, category)
+    if not matches:
+        matches, corrected_query = find_matches_without_brand(words, category)
     product_ids = [match.candidate.id for match in remove_duplicates(matches)]
 
     page_end = offset + PAGE_SIZE
@@ -64,6 +67,18 @@ def find_matches_with_correction(
     ordered_matches = corrected_matches + matches if is_typo else matches + corrected_matches
     unique_matches = {match.candidate.id: match for match in ordered_matches}
     return list(unique_matches.values()), " ".join(corrected_words) if is_typo else None
+
+
+def find_matches_without_brand(
+    words: list[str], category: str | None
+) -> tuple[list[ProductMatch], str | None]:
+    """Drops the first or last word if the rest is an exact name: many rows record no brand."""
+    if len(words) > MIN_NAME_WORD_COUNT:
+        for name_words in (words[1:], words[:-1]):
+            matches = find_matches(create_terms(name_words), category)
+            if any(match.name_words == name_words and not match.brand_words for match in matches):
+                return matches, " ".join(name_words)
+    return [], None
 
 
 def find_matches(terms: list[Term], category: str | None) -> list[ProductMatch]:

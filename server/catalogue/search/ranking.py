@@ -34,18 +34,17 @@ def rank_candidates(candidates: list[Candidate], terms: list[Term]) -> list[Prod
 
 
 def is_exact_name(match: ProductMatch, name_key: str) -> bool:
-    """Accepts plurals and regional spellings: "Eggs" is an exact name for "egg"."""
+    """The query may add the brand, or use a plural or regional spelling: "egg" for "Eggs"."""
     if create_name_key(match.name_words) == name_key:
         return True
     # A starter product gives its other name in brackets: "Skimmed milk (skim milk)".
     names = match.candidate.name.split("(") if match.is_starter else []
     if any(create_name_key(split_words(name)) == name_key for name in names):
         return True
-    return match.name_words == [
-        word if term_match.quality >= EQUIVALENT_QUALITY else None
-        for term_match in match.term_matches
-        for word in term_match.words or [""]
-    ]
+    name, brand = match.name_words, match.brand_words
+    return match.matched_words in (name, brand + name, name + brand) and all(
+        term_match.quality >= EQUIVALENT_QUALITY for term_match in match.term_matches
+    )
 
 
 def calculate_relevance(match: ProductMatch) -> float:

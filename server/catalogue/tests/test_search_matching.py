@@ -122,6 +122,21 @@ def test_keeps_a_rare_brand_that_resembles_a_common_word():
     assert (page.products[0], page.corrected_query) == (product, None)
 
 
+@pytest.mark.parametrize("query", ["hazelwood rice paper", "rice paper hazelwood"])
+def test_drops_a_brand_that_the_product_does_not_record(query):
+    product = create_product("Rice paper", brand=None)
+
+    page = search_products(query)
+
+    assert (page.products, page.corrected_query) == ([product], "rice paper")
+
+
+def test_does_not_substitute_another_brand():
+    create_product("Rice paper", brand="Lotus")
+
+    assert search_products("hazelwood rice paper").products == []
+
+
 @pytest.mark.parametrize("query", ["%_", "a:* | !b", "' OR 1=1 --", "\\\\ (&)", "🥛🥛"])
 def test_operators_are_plain_text(query):
     create_product("Rye bread")

@@ -26,6 +26,14 @@ def test_plural_counts_as_an_exact_name():
     assert search_names("egg") == ["Eggs", "Egg noodles"]
 
 
+@pytest.mark.parametrize("query", ["hazel nut spread", "nut spread hazel"])
+def test_brand_and_name_count_as_an_exact_name(query):
+    create_product("Nut spread 400g", brand="Hazel", popularity=1000)
+    create_product("Nut spread", brand="Hazel")
+
+    assert search_names(query)[0] == "Nut spread"
+
+
 def test_bracketed_starter_name_counts_as_an_exact_name():
     create_product("Skim milk", brand="Dale", popularity=3)
     create_product("Skimmed milk (skim milk)", data_source="starter", product_type="milk")
