@@ -70,7 +70,7 @@ module.exports = {
     {
       files: ['*.ts', '*.tsx', '*.mts'],
       parser: '@typescript-eslint/parser',
-      excludedFiles: ['*.test.ts', '*.test.tsx', 'e2e/**'],
+      excludedFiles: ['*.test.ts', '*.test.tsx', 'e2e/**', 'dev/testing/**'],
       rules: {
         '@typescript-eslint/explicit-module-boundary-types': 'error',
         '@typescript-eslint/no-explicit-any': 'error',
