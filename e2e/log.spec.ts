@@ -5,6 +5,7 @@ import {
   getRecentProduct,
   getSeverityButton,
   openLog,
+  selectCalendarDay,
   selectYesterday,
   swipeHorizontally,
 } from './support/log';
@@ -15,13 +16,6 @@ async function logProduct(app, name) {
   await app.openProduct(name);
   await app.pressButton('Log it');
   await app.pressButton('Back');
-}
-
-async function selectCalendarDay(page, name) {
-  await page
-    .getByRole('radiogroup', { name: 'Month' })
-    .getByRole('radio', { name })
-    .click();
 }
 
 test('acceptance check 6: "Log it" puts one entry with its time and score in today’s Log', async ({
@@ -36,7 +30,9 @@ test('acceptance check 6: "Log it" puts one entry with its time and score in tod
 
   await expect(
     page.getByRole('button', { name: ENTRY_LABEL }),
-  ).toHaveAccessibleName(/^Apple, 1:2\d\sPM · 1\sserving, Score 100 out of 100/);
+  ).toHaveAccessibleName(
+    /^Apple, 1:2\d\sPM · 1\sserving, Score 100 out of 100/,
+  );
 });
 
 test('acceptance check 7: a swiped entry is gone, and still gone after a restart', async ({

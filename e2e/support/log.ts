@@ -31,6 +31,13 @@ export async function selectYesterday(page) {
   await expect(page.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
 }
 
+export async function selectCalendarDay(page, name) {
+  await page
+    .getByRole('radiogroup', { name: 'Month' })
+    .getByRole('radio', { name })
+    .click();
+}
+
 /** Drags from the centre of `locator` and leaves the pointer down. */
 export async function dragHorizontally(page, locator, distance) {
   await locator.hover();
