@@ -67,3 +67,11 @@ test('stores no edit without its upload when the app is killed between writes', 
     records.getIds().filter(id => !pendingUploadIds.getState().includes(id)),
   ).toEqual([]);
 });
+
+test('queues no upload for a scanned label', () => {
+  const { products } = openStores();
+
+  products.createProduct(createProductDraft({ source: 'label' }));
+
+  expect(products.pendingUploadIds.getState()).toEqual([]);
+});

@@ -66,12 +66,6 @@ export function createProductStore(storage: VersionedStorage): ProductStore {
     pendingUploadIds.save([...removeId(pendingUploadIds.getState(), id), id]);
   }
 
-  function saveUserEdit(product: Product): Product {
-    queueUpload(product.id);
-    records.save(product.id, product);
-    return product;
-  }
-
   return {
     records,
     recentIds,
@@ -104,7 +98,7 @@ export function createProductStore(storage: VersionedStorage): ProductStore {
     },
     createProduct(draft) {
       const now = new Date().toISOString();
-      return saveUserEdit({
+      const product: Product = {
         ...draft,
         id: uuid.v4(),
         dataSource: null,
@@ -114,18 +108,27 @@ export function createProductStore(storage: VersionedStorage): ProductStore {
         isGlycemicLoadEstimated: false,
         createdAt: now,
         updatedAt: now,
-      });
+      };
+      // A scan is not an edit: the server gets a label only once it is changed.
+      if (draft.source !== 'label') {
+        queueUpload(product.id);
+      }
+      records.save(product.id, product);
+      return product;
     },
     updateProduct(id, changes) {
       const product = records.get(id);
       if (!product) {
         throw new Error(`No stored product has id "${id}"`);
       }
-      return saveUserEdit({
+      const updatedProduct = {
         ...product,
         ...changes,
         updatedAt: new Date().toISOString(),
-      });
+      };
+      queueUpload(id);
+      records.save(id, updatedProduct);
+      return updatedProduct;
     },
     deleteProduct(id) {
       queueUpload(id);

@@ -29,7 +29,7 @@ const topics: Topic[] = [
   {
     icon: Server,
     label: 'What our server keeps',
-    text: 'A random code for this phone, and the products that you add or edit. Nobody else sees them.',
+    text: 'A random code for this phone, and the products that you type in or change. A scanned label stays on your phone unless you change it.',
   },
   {
     icon: Trash,
