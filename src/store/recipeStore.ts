@@ -1,5 +1,9 @@
 import { type Recipe, recipeSchema } from '../domain/diary/diary';
-import { getIngredients, type Product } from '../domain/products/product';
+import {
+  getIngredients,
+  hasUserContent,
+  type Product,
+} from '../domain/products/product';
 import { createRecordStore, type RecordStore } from './recordStore';
 import type { VersionedStorage } from './versionedStorage';
 
@@ -52,7 +56,12 @@ export function createRecipeStore(storage: VersionedStorage): RecipeStore {
     saveCurrentRecipe: product =>
       findMatchingRecipeIds(product)[0] ?? appendRecipe(product),
     replaceRecipe(previousProduct, nextProduct) {
-      const recipeIds = findMatchingRecipeIds(previousProduct);
+      const matchingIds = findMatchingRecipeIds(previousProduct);
+      // After a catalogue update, no logged recipe equals the unedited product.
+      const recipeIds =
+        matchingIds.length === 0 && !hasUserContent(previousProduct)
+          ? getProductRecipeIds(previousProduct.id).slice(-1)
+          : matchingIds;
       recipeIds.forEach(id => records.save(id, createRecipe(nextProduct)));
       return recipeIds;
     },
