@@ -1,3 +1,4 @@
+import { normalizeBarcode } from '../barcodes/normalizeBarcode';
 import { normalizeName } from '../ingredients/normalizeName';
 
 export const MIN_QUERY_LENGTH = 2;
@@ -12,4 +13,9 @@ export function splitTerms(text: string): string[] {
   return normalizeName(text)
     .split(' ')
     .filter(term => term && term !== 'and');
+}
+
+/** Accepts the digits in groups, as they are printed under the bars. */
+export function parseBarcodeQuery(query: string): string | null {
+  return normalizeBarcode(query.replace(/[ -]/g, ''));
 }

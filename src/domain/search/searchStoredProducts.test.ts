@@ -2,7 +2,7 @@ import { createProductDraft } from '../../../dev/testing/factories';
 import { searchStoredProducts } from './searchStoredProducts';
 
 const products = [
-  { name: 'Apple pie', category: 'food' },
+  { name: 'Apple pie', category: 'food', barcode: '042100005264' },
   { name: 'Apple', category: 'food' },
   { name: 'Apple juice', category: 'drink', barcode: '0012345678905' },
   { name: 'Crème de Nuit', brand: 'D’Arcy Lane', category: 'skincare' },
@@ -15,6 +15,8 @@ test.each([
   ['creme darcy', 'all', ['Crème de Nuit']],
   ['darcylane', 'all', ['Crème de Nuit']],
   ['012345678905', 'all', ['Apple juice']],
+  ['0 12345 67890 5', 'all', ['Apple juice']],
+  ['04252614', 'all', ['Apple pie']],
   ['pple', 'all', []],
   ['%%', 'all', []],
 ])('query "%s" with filter %s returns %j', (query, filter, expectedNames) => {

@@ -1,5 +1,6 @@
+import { normalizeBarcode } from '../barcodes/normalizeBarcode';
 import type { Product } from '../products/product';
-import { splitTerms } from './queryTerms';
+import { parseBarcodeQuery, splitTerms } from './queryTerms';
 
 /** `food` includes drinks. */
 export type CategoryFilter = 'all' | 'food' | 'skincare';
@@ -27,11 +28,9 @@ export function matchesCategoryFilter(
   );
 }
 
-function matchesBarcode({ barcode }: Product, digits: string): boolean {
+function matchesBarcode(product: Product, barcode: string | null): boolean {
   return (
-    barcode !== null &&
-    /^\d{8,14}$/.test(digits) &&
-    Number(barcode) === Number(digits)
+    barcode !== null && normalizeBarcode(product.barcode ?? '') === barcode
   );
 }
 
@@ -46,6 +45,7 @@ export function searchStoredProducts(
   if (!joinedQuery) {
     return [];
   }
+  const barcode = parseBarcodeQuery(query);
   return products
     .filter(product => {
       const suffixes = getSearchableSuffixes(product);
@@ -55,7 +55,7 @@ export function searchStoredProducts(
         matchesCategoryFilter(product, filter) &&
         (terms.every(matchesTerm) ||
           matchesTerm(joinedQuery) ||
-          matchesBarcode(product, joinedQuery))
+          matchesBarcode(product, barcode))
       );
     })
     .sort((first, second) => first.name.length - second.name.length);

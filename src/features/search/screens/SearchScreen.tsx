@@ -12,6 +12,7 @@ import {
   cleanQuery,
   MAX_QUERY_LENGTH,
   MIN_QUERY_LENGTH,
+  parseBarcodeQuery,
 } from '../../../domain/search/queryTerms';
 import type { CategoryFilter } from '../../../domain/search/searchStoredProducts';
 import { useOpenProduct } from '../../../hooks/useOpenProduct';
@@ -49,9 +50,11 @@ export function SearchScreen({ route }: SearchScreenProps): ReactElement {
   const isTooLong = query.length > MAX_QUERY_LENGTH;
   const hasQuery = [...query].length >= MIN_QUERY_LENGTH && !isTooLong;
 
+  const barcode = parseBarcodeQuery(query) ?? undefined;
   const newProductParams: NewProductParams = {
     logDate,
-    name: hasQuery ? query : undefined,
+    barcode,
+    name: hasQuery && !barcode ? query : undefined,
     category: filter === 'skincare' ? filter : undefined,
   };
   const sharedProps = {
