@@ -31,6 +31,7 @@ function createImage(width: number, height: number): Image {
     height,
     resizeAsync: async (newWidth, newHeight) =>
       createImage(newWidth, newHeight),
+    rotateAsync: async () => createImage(height, width),
     async saveToFileAsync(path) {
       mockFiles.set(path, `${width}x${height}`);
     },
@@ -57,6 +58,19 @@ describe('pickPhoto', () => {
     expect([...mockFiles]).toEqual([
       [photo?.previewUri.replace('file://', ''), '1536x2048'],
     ]);
+  });
+
+  it('rotates a portrait photo that was decoded sideways', async () => {
+    jest
+      .mocked(launchImageLibrary)
+      .mockResolvedValue({
+        assets: [{ uri: 'file:///tmp/picked.jpg', width: 3000, height: 4000 }],
+      });
+    jest
+      .mocked(Images.loadFromFileAsync)
+      .mockResolvedValue(createImage(4000, 3000));
+    await photoLibrary.pickPhoto();
+    expect([...mockFiles.values()]).toEqual(['1536x2048']);
   });
 
   it('leaves no file after discard', async () => {
