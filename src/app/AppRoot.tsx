@@ -33,14 +33,7 @@ export function AppRoot({
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
 
   useEffect(() => services.startBackgroundSync(), [services]);
-  useEffect(
-    () =>
-      startEntitlementSync(
-        services.platform.billing,
-        services.stores.subscription,
-      ),
-    [services],
-  );
+  useEffect(() => startEntitlementSync(services), [services]);
   useEffect(
     () =>
       startReminderSync(services.platform.reminders, services.stores.settings),

@@ -3,7 +3,6 @@ import {
   type Entitlement,
   grantsAccess,
 } from '../domain/subscription/entitlement';
-import { useCurrentTime } from './useCurrentTime';
 import { useServices } from './useServices';
 
 interface Subscription {
@@ -12,17 +11,15 @@ interface Subscription {
   hasSubscribed: boolean;
 }
 
-/** Re-renders when the entitlement changes or expires. */
+/**
+ * Expiry is judged at the time of the last store check, so that a renewal never
+ * locks the app for a moment and discards an open draft.
+ */
 export function useSubscription(): Subscription {
-  const { entitlement, hasSubscribed } = useStore(
-    useServices().stores.subscription,
+  const { stores, entitlementCheckTime } = useServices();
+  const { entitlement, hasSubscribed } = useStore(stores.subscription);
+  const hasAccess = useStore(entitlementCheckTime, checkTime =>
+    grantsAccess(entitlement, checkTime),
   );
-  const now = useCurrentTime(
-    entitlement.expiresAt ? Date.parse(entitlement.expiresAt) : null,
-  );
-  return {
-    entitlement,
-    hasSubscribed,
-    hasAccess: grantsAccess(entitlement, now),
-  };
+  return { entitlement, hasSubscribed, hasAccess };
 }

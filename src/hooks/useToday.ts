@@ -1,8 +1,20 @@
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
+import { useEffect, useReducer } from 'react';
 import { formatLocalDate, type LocalDate } from '../domain/diary/localDate';
-import { useCurrentTime } from './useCurrentTime';
+import { subscribeToForeground } from '../services/subscribeToForeground';
 
 /** Returns the local date, refreshed at midnight and on foreground. */
 export function useToday(): LocalDate {
-  return formatLocalDate(useCurrentTime(startOfTomorrow().getTime()));
+  const [renderCount, requestRender] = useReducer(count => count + 1, 0);
+
+  useEffect(() => subscribeToForeground(requestRender), []);
+  useEffect(() => {
+    const timer = setTimeout(
+      requestRender,
+      startOfTomorrow().getTime() - Date.now(),
+    );
+    return () => clearTimeout(timer);
+  }, [renderCount]);
+
+  return formatLocalDate(new Date());
 }

@@ -42,7 +42,12 @@ export function RootStack(): ReactElement {
         options={{ presentation: 'transparentModal', animation: 'fade' }}
       />
       <Stack.Screen name="HowScoresWork" component={HowScoresWorkScreen} />
-      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      {/* The key closes Privacy with Welcome, or it would be the only route left. */}
+      <Stack.Screen
+        name="Privacy"
+        component={PrivacyScreen}
+        navigationKey={hasSubscribed ? 'tabs' : 'welcome'}
+      />
       <Stack.Screen name="DataCredits" component={DataCreditsScreen} />
     </Stack.Navigator>
   );

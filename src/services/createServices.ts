@@ -21,6 +21,8 @@ export interface Services {
   queryClient: QueryClient;
   stores: Stores;
   onlineStatus: StoreApi<boolean>;
+  /** When the store was last asked for the entitlement, whatever the outcome. */
+  entitlementCheckTime: StoreApi<Date>;
   /** Starts sign-in, uploads and deletions. Returns a function that stops them. */
   startBackgroundSync(): () => void;
 }
@@ -88,6 +90,7 @@ export function createServices(platform: AppDependencies): Services {
     queryClient,
     stores,
     onlineStatus,
+    entitlementCheckTime: createStore(() => new Date(0)),
     startBackgroundSync,
   };
 }

@@ -1,10 +1,11 @@
 import type { Entitlement } from '../domain/subscription/entitlement';
-import type { Billing } from '../platform/billing';
 import type { Stores } from '../store/createStores';
+import type { Services } from './createServices';
 import { subscribeToForeground } from './subscribeToForeground';
 
 type SubscriptionStore = Stores['subscription'];
 
+const CHECK_TIMEOUT_MS = 3000;
 const MAX_REFRESH_INTERVAL_MS = 60 * 60_000;
 const MIN_REFRESH_INTERVAL_MS = 60_000;
 
@@ -33,10 +34,11 @@ function calculateRefreshDelayMs({ active, expiresAt }: Entitlement): number {
  * Refreshes the stored entitlement at launch, on foreground and at its expiry.
  * Returns a function that stops the refreshes.
  */
-export function startEntitlementSync(
-  billing: Billing,
-  store: SubscriptionStore,
-): () => void {
+export function startEntitlementSync({
+  platform: { billing },
+  stores: { subscription: store },
+  entitlementCheckTime,
+}: Services): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleRefresh(): void {
@@ -49,6 +51,13 @@ export function startEntitlementSync(
 
   async function refreshEntitlement(): Promise<void> {
     scheduleRefresh();
+    const startTime = new Date();
+    const recordCheck = () =>
+      entitlementCheckTime.setState(
+        previousTime => (startTime > previousTime ? startTime : previousTime),
+        true,
+      );
+    const checkTimer = setTimeout(recordCheck, CHECK_TIMEOUT_MS);
     const stateBeforeRequest = store.getState();
     try {
       const entitlement = await billing.getEntitlement();
@@ -59,6 +68,8 @@ export function startEntitlementSync(
     } catch {
       // The stored entitlement holds until its expiresAt.
     }
+    clearTimeout(checkTimer);
+    recordCheck();
   }
 
   const cleanupFunctions = [
