@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ApiError } from './ApiError';
 
-export const DEFAULT_TIMEOUT_MS = 10_000;
+const DEFAULT_TIMEOUT_MS = 10_000;
 
 const errorBodySchema = z.object({ code: z.string() });
 

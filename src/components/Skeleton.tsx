@@ -15,10 +15,7 @@ interface SkeletonBlockProps {
   height: number;
 }
 
-export function SkeletonBlock({
-  width,
-  height,
-}: SkeletonBlockProps): ReactElement {
+function SkeletonBlock({ width, height }: SkeletonBlockProps): ReactElement {
   const styles = useStyles();
   const opacity = useSharedValue(0.5);
   useEffect(() => {

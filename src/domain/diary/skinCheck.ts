@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { SkinCheck } from './diary';
 
 export const MAX_TAG_LENGTH = 24;
-export const MAX_CYCLE_DAY = 180;
+const MAX_CYCLE_DAY = 180;
 
 /** How many days back a recorded cycle day still predicts the current one. */
 export const CYCLE_LOOKBACK_DAY_COUNT = 45;

@@ -13,7 +13,7 @@ export interface ListedName {
   length: number;
 }
 
-export function lookUpWords(
+function lookUpWords(
   words: readonly string[],
   vocabulary: Vocabulary,
 ): DictionaryEntry | undefined {

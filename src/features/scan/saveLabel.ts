@@ -1,3 +1,4 @@
+import { formatCount } from '../../domain/formatCount';
 import { inferProductCategory } from '../../domain/ingredients/inferCategory';
 import { mergeReadings } from '../../domain/labels/mergeReadings';
 import { getIngredients, type Product } from '../../domain/products/product';
@@ -45,7 +46,7 @@ export function appendLabelPhoto(
   if (addedCount <= 0) {
     return 'No new ingredients in that photo.';
   }
-  const summary = `Added ${addedCount} ${addedCount === 1 ? 'ingredient' : 'ingredients'}.`;
+  const summary = `Added ${formatCount(addedCount, 'ingredient')}.`;
   return hasOverlap
     ? summary
     : `${summary} The photos didn’t overlap, so check the order.`;

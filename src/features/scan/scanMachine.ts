@@ -38,7 +38,7 @@ export const INITIAL_SCAN_STATE: ScanState = {
   isRetake: false,
 };
 
-export function getRequest(state: ScanState): ScanRequest | null {
+function getRequest(state: ScanState): ScanRequest | null {
   return 'request' in state ? state.request : null;
 }
 

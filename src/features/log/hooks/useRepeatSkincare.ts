@@ -2,6 +2,7 @@ import { showToast } from '../../../components/ToastHost';
 import { findUnrepeatedSkincare } from '../../../domain/diary/entries';
 import { addLocalDays, type LocalDate } from '../../../domain/diary/localDate';
 import { getTimestampTime } from '../../../domain/diary/timestamp';
+import { formatCount } from '../../../domain/formatCount';
 import { useServices } from '../../../hooks/useServices';
 import { trySave } from '../../../services/trySave';
 import { useDiaryDay } from './useDiaryDay';
@@ -27,8 +28,7 @@ export function useRepeatSkincare(date: LocalDate): (() => void) | null {
   return () =>
     trySave(() => {
       const entryIds = diary.addEntries(date, drafts).map(entry => entry.id);
-      const noun = entryIds.length === 1 ? 'product' : 'products';
-      showToast(`Logged ${entryIds.length} skincare ${noun}`, {
+      showToast(`Logged ${formatCount(entryIds.length, 'skincare product')}`, {
         label: 'Undo',
         onPress: () => trySave(() => diary.deleteEntries(date, entryIds)),
       });

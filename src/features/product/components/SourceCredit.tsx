@@ -1,40 +1,27 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ThemedText } from '../../../components/ThemedText';
-import { showToast } from '../../../components/ToastHost';
+import {
+  OPEN_BEAUTY_FACTS,
+  OPEN_DATABASE_LICENSE,
+  OPEN_FOOD_FACTS,
+  type SourceLink,
+  USDA,
+} from '../../../domain/products/dataSources';
 import type { Product } from '../../../domain/products/product';
-import { useServices } from '../../../hooks/useServices';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { spacing } from '../../../theme/dimensions';
 
-interface Link {
-  label: string;
-  url: string;
-}
+type CreditPart = string | SourceLink;
 
-type CreditPart = string | Link;
-
-function createOpenDatabaseCredit(source: Link): CreditPart[] {
-  const licence = {
-    label: 'Open Database License',
-    url: 'https://opendatacommons.org/licenses/odbl/1-0/',
-  };
-  return ['Data from ', source, ', under the ', licence, '.'];
+function createOpenDatabaseCredit(source: SourceLink): CreditPart[] {
+  return ['Data from ', source, ', under the ', OPEN_DATABASE_LICENSE, '.'];
 }
 
 const creditsByDataSource: Record<string, CreditPart[] | undefined> = {
-  open_food_facts: createOpenDatabaseCredit({
-    label: 'Open Food Facts',
-    url: 'https://world.openfoodfacts.org',
-  }),
-  open_beauty_facts: createOpenDatabaseCredit({
-    label: 'Open Beauty Facts',
-    url: 'https://world.openbeautyfacts.org',
-  }),
-  usda: [
-    'Public domain data from ',
-    { label: 'USDA FoodData Central', url: 'https://fdc.nal.usda.gov' },
-    '.',
-  ],
+  open_food_facts: createOpenDatabaseCredit(OPEN_FOOD_FACTS),
+  open_beauty_facts: createOpenDatabaseCredit(OPEN_BEAUTY_FACTS),
+  usda: ['Public domain data from ', USDA, '.'],
   starter: ['A typical recipe. Brands vary, so scan yours for its own score.'],
 };
 
@@ -51,9 +38,7 @@ function getCreditParts(product: Product): CreditPart[] {
 }
 
 export function SourceCredit({ product }: { product: Product }): ReactElement {
-  const { systemLinks } = useServices().platform;
-  const openLink = ({ url }: Link) =>
-    systemLinks.openUrl(url).catch(() => showToast(`Couldn’t open ${url}`));
+  const openUrl = useOpenUrl();
   return (
     <ThemedText variant="caption" color="mutedText" style={styles.credit}>
       {getCreditParts(product).map(part =>
@@ -65,7 +50,7 @@ export function SourceCredit({ product }: { product: Product }): ReactElement {
             role="link"
             variant="caption"
             color="accent"
-            onPress={() => openLink(part)}
+            onPress={() => openUrl(part.url)}
             style={styles.link}
           >
             {part.label}

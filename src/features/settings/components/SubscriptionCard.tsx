@@ -5,6 +5,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { BrandMark } from '../../../components/BrandMark';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
+import { showToast } from '../../../components/ToastHost';
 import { formatEntitlementStatus } from '../../../domain/subscription/entitlement';
 import { useServices } from '../../../hooks/useServices';
 import { useSubscription } from '../../../hooks/useSubscription';
@@ -47,7 +48,11 @@ export function SubscriptionCard(): ReactElement {
         style={styles.button}
         onPress={() =>
           hasAccess
-            ? systemLinks.openSubscriptions()
+            ? systemLinks
+                .openSubscriptions()
+                .catch(() =>
+                  showToast('Couldn’t open the store. Please try again.'),
+                )
             : navigation.navigate('Tabs', { screen: 'Scan' })
         }
       />

@@ -4,6 +4,7 @@ import { showToast } from '../../../components/ToastHost';
 import { useServices } from '../../../hooks/useServices';
 import { scheduleReminder } from '../../../services/reminderSchedule';
 import { subscribeToForeground } from '../../../services/subscribeToForeground';
+import { trySave } from '../../../services/trySave';
 
 interface Reminder {
   /** HH:mm, or null when the reminder is off. */
@@ -40,10 +41,12 @@ export function useReminder(): Reminder {
         newTime !== null && !(await reminders.requestPermission());
       setIsPermissionDenied(isDenied);
       if (!isDenied) {
-        await scheduleReminder(reminders, newTime);
+        // Saved first: closing the permission prompt reschedules from the store.
         settings.save({ reminderTime: newTime });
+        await scheduleReminder(reminders, newTime);
       }
     } catch {
+      trySave(() => settings.save({ reminderTime: time }));
       showToast('Couldn’t change the reminder. Please try again.');
     }
   }

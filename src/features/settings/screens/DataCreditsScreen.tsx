@@ -6,12 +6,18 @@ import { RowGroup } from '../../../components/RowGroup';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { ThemedText } from '../../../components/ThemedText';
-import { useServices } from '../../../hooks/useServices';
+import {
+  OPEN_BEAUTY_FACTS,
+  OPEN_DATABASE_LICENSE,
+  OPEN_FOOD_FACTS,
+  USDA,
+} from '../../../domain/products/dataSources';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { useTheme } from '../../../theme/useTheme';
 
 interface Credit {
-  title: string;
+  label: string;
   subtitle?: string;
   url: string | null;
 }
@@ -19,28 +25,12 @@ interface Credit {
 const ODBL_CREDIT = '© its contributors, under the Open Database License';
 
 const productCredits: Credit[] = [
+  { ...OPEN_FOOD_FACTS, subtitle: ODBL_CREDIT },
+  { ...OPEN_BEAUTY_FACTS, subtitle: ODBL_CREDIT },
+  { ...USDA, subtitle: 'Public domain' },
+  { ...OPEN_DATABASE_LICENSE, subtitle: 'Version 1.0' },
   {
-    title: 'Open Food Facts',
-    subtitle: ODBL_CREDIT,
-    url: 'https://world.openfoodfacts.org',
-  },
-  {
-    title: 'Open Beauty Facts',
-    subtitle: ODBL_CREDIT,
-    url: 'https://world.openbeautyfacts.org',
-  },
-  {
-    title: 'USDA FoodData Central',
-    subtitle: 'Public domain',
-    url: 'https://fdc.nal.usda.gov',
-  },
-  {
-    title: 'Open Database License',
-    subtitle: 'Version 1.0',
-    url: 'https://opendatacommons.org/licenses/odbl/1-0/',
-  },
-  {
-    title: 'Typical recipes',
+    label: 'Typical recipes',
     subtitle:
       'Written for Porelight, with glycemic values from Foster-Powell et al. 2002 and Atkinson et al. 2008',
     url: null,
@@ -51,24 +41,24 @@ const productCredits: Credit[] = [
 const researchCredits: Credit[] = Object.values(sources)
   .map(({ title, url }) => {
     const [authors = title, ...journal] = title.split(', ');
-    return { title: authors, subtitle: journal.join(', '), url };
+    return { label: authors, subtitle: journal.join(', '), url };
   })
-  .sort((first, second) => (first.title < second.title ? -1 : 1));
+  .sort((first, second) => (first.label < second.label ? -1 : 1));
 
 function CreditList({ credits }: { credits: Credit[] }): ReactElement {
   const { colors } = useTheme();
-  const { systemLinks } = useServices().platform;
+  const openUrl = useOpenUrl();
   return (
     <RowGroup>
-      {credits.map(({ title, subtitle, url }) => (
+      {credits.map(({ label, subtitle, url }) => (
         <ListRow
-          key={title + subtitle}
-          title={title}
+          key={label + subtitle}
+          title={label}
           subtitle={subtitle}
           trailing={
             url ? <ExternalLink size={18} color={colors.mutedText} /> : null
           }
-          onPress={url ? () => systemLinks.openUrl(url) : undefined}
+          onPress={url ? () => openUrl(url) : undefined}
         />
       ))}
     </RowGroup>
