@@ -38,7 +38,7 @@ export function createBaseConfig(mode) {
             stderr: process.env.DEBUG ? 'pipe' : 'ignore',
           },
           {
-            command: `npx vite build dev/preview --mode ${mode} --minify false && npx vite preview dev/preview --port ${PREVIEW_PORT}`,
+            command: `npx vite build dev/preview --mode ${mode} --minify false --logLevel error && npx vite preview dev/preview --port ${PREVIEW_PORT}`,
             url: `http://127.0.0.1:${PREVIEW_PORT}`,
             cwd: PROJECT_DIRECTORY,
             env: { ...env, NODE_ENV: mode },
