@@ -8,7 +8,7 @@ test('an exact name is the first result', async ({ app, page }) => {
   await app.search('apple');
 
   await expect(getResultRows(page).first()).toHaveAccessibleName(
-    /^Apple, Typical · Food, Score 100/,
+    /^Apple, Typical recipe · Food, Score 100/,
   );
 });
 
