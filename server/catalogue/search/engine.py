@@ -13,6 +13,7 @@ from catalogue.search.matching import ProductMatch
 from catalogue.search.query import Term, add_corrections, create_terms
 from catalogue.search.ranking import calculate_coverage, is_brand_matched, rank_candidates
 from catalogue.search.text import split_words
+from catalogue.search.transaction import open_search_transaction
 from catalogue.search.vocabulary import find_corrections
 
 PAGE_SIZE = 20
@@ -36,9 +37,10 @@ def search_products(query: str, category: str | None = None, offset: int = 0) ->
     words = split_words(query)[:MAX_TERM_COUNT]
     if not words:
         return SearchPage([])
-    matches, corrected_query = find_matches_with_correction(words, category)
-    if not matches:
-        matches, corrected_query = find_matches_without_brand(words, category)
+    with open_search_transaction():
+        matches, corrected_query = find_matches_with_correction(words, category)
+        if not matches:
+            matches, corrected_query = find_matches_without_brand(words, category)
     product_ids = [match.candidate.id for match in remove_duplicates(matches)]
 
     page_end = offset + PAGE_SIZE

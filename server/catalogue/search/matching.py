@@ -57,10 +57,9 @@ def match_product(candidate: Candidate, terms: list[Term]) -> ProductMatch | Non
     term_matches = []
     for term in terms:
         match = match_words(term, brand_words + name_words)
-        if match.quality < EQUIVALENT_QUALITY:
-            type_match = match_words(term, type_words)
-            type_match = type_match._replace(quality=type_match.quality * PRODUCT_TYPE_FACTOR)
-            match = max(match, type_match)
+        if match.quality < PRODUCT_TYPE_FACTOR and type_words:
+            quality, words, is_correction = match_words(term, type_words)
+            match = max(match, TermMatch(quality * PRODUCT_TYPE_FACTOR, words, is_correction))
         if match.quality < PREFIX_QUALITY:
             elided_words = find_elided_words(f"{candidate.brand or ''} {candidate.name}")
             match = max(match, match_words(term, elided_words), match_brand(term, brand_words))
@@ -77,7 +76,7 @@ def match_words(term: Term, words: list[str]) -> TermMatch:
     for word in words:
         if (quality := get_word_quality(term, word)) > best_match.quality:
             best_match = TermMatch(quality, (word,), is_correction=quality <= CORRECTION_QUALITY)
-    if best_match.quality < EQUIVALENT_QUALITY and term.word in "".join(words):
+    if best_match.quality < EQUIVALENT_QUALITY and term.word.startswith(tuple(words)):
         for start, end in combinations(range(len(words) + 1), 2):
             if end - start <= MAX_JOINED_WORD_COUNT and "".join(words[start:end]) == term.word:
                 return TermMatch(EQUIVALENT_QUALITY, tuple(words[start:end]))

@@ -59,5 +59,8 @@ def find_filler_indexes(words: list[str]) -> set[int]:
 
 
 def remove_filler(words: list[str]) -> list[str]:
+    # Most names have none, and this check is several times faster than the search for it.
+    if STOP_WORDS.isdisjoint(words) and "".join(words).isalpha():
+        return words
     filler_indexes = find_filler_indexes(words)
     return [word for index, word in enumerate(words) if index not in filler_indexes]
