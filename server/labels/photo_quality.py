@@ -13,9 +13,10 @@ MIN_HIGHLIGHT_LUMINANCE = 50
 MIN_DETAIL_CONTRAST = 3.0
 # The gradient at a sharp edge falls threefold from a smoothing sigma of 1 to one of 3.
 MIN_SHARPNESS = 1.6
+MIN_SHARPNESS_WITH_LEGIBLE_TEXT = 1.3
 
 
-def check_photo_quality(image: Pixels) -> None:
+def check_photo_quality(image: Pixels, has_legible_text: bool) -> None:
     """Raises DarkPhotoError or BlurredPhotoError. A blank surface has no detail to be blurred."""
     scale = min(ANALYSIS_SIDE_LENGTH / max(image.shape[:2]), 1)
     size = (max(round(image.shape[1] * scale), 1), max(round(image.shape[0] * scale), 1))
@@ -23,9 +24,10 @@ def check_photo_quality(image: Pixels) -> None:
     luminance = gray.astype(np.float32)
     if np.percentile(luminance, 99) < MIN_HIGHLIGHT_LUMINANCE:
         raise DarkPhotoError
+    min_sharpness = MIN_SHARPNESS_WITH_LEGIBLE_TEXT if has_legible_text else MIN_SHARPNESS
     if (
         measure_detail_contrast(luminance) >= MIN_DETAIL_CONTRAST
-        and measure_sharpness(luminance) < MIN_SHARPNESS
+        and measure_sharpness(luminance) < min_sharpness
     ):
         raise BlurredPhotoError
 

@@ -18,7 +18,11 @@ MIN_CONVINCING_KNOWN_SHARE = 0.75
 MIN_CLEAN_CONFIDENCE = 0.95
 # An inner line that is this much narrower than the widest has probably lost a part.
 MIN_CLEAN_WIDTH_RATIO = 0.6
+# A list is reliable with known words read well enough, or with any words read almost perfectly.
 MIN_RELIABLE_CONFIDENCE = 0.85
+MIN_UNKNOWN_TEXT_CONFIDENCE = 0.985
+# The total length of the lines recognized for one photo, in text heights: about 7,000 characters.
+LENGTH_BUDGET = 2500.0
 
 
 @dataclass(frozen=True)
@@ -26,6 +30,7 @@ class Reading:
     ingredients: list[str]
     known_word_count: int
     confidence: float
+    is_reliable: bool
     is_clean: bool
     """Whether another rendition of the photo is unlikely to read better."""
 
@@ -43,24 +48,27 @@ class LabelReader:
         Raises BlurredPhotoError or DarkPhotoError when a retake is likely to help.
         """
         readings = []
-        is_legible = False
+        has_legible_text = False
+        length_budget = LENGTH_BUDGET
         for rendition in generate_renditions(self._models, image):
-            page_reader = PageReader(self._models, rendition.image, rendition.fragments)
+            page_reader = PageReader(
+                self._models, rendition.image, rendition.fragments, length_budget
+            )
             if ingredient_list := self._find_list(page_reader):
                 readings.append(self._assess_list(ingredient_list, page_reader))
-                if readings[-1].is_clean:
-                    break
-            else:
-                is_legible = is_legible or page_reader.is_legible()
+            has_legible_text = has_legible_text or page_reader.is_legible()
+            length_budget = page_reader.remaining_length
+            if length_budget <= 0 or any(
+                reading.is_clean and reading.is_reliable for reading in readings
+            ):
+                break
         best = max(
             readings,
             key=lambda reading: (reading.known_word_count, reading.confidence),
             default=None,
         )
-        if best:
-            is_legible = best.confidence >= MIN_RELIABLE_CONFIDENCE
-        if not is_legible:
-            check_photo_quality(image)
+        if best is None or not best.is_reliable:
+            check_photo_quality(image, has_legible_text)
         return best.ingredients if best else []
 
     def _find_list(self, page_reader: PageReader) -> IngredientList | None:
@@ -119,10 +127,27 @@ class LabelReader:
             and all(width >= MIN_CLEAN_WIDTH_RATIO * max(widths) for width in widths[1:-1])
             and not ingredient_list.is_unfinished
             and not page_reader.layout.has_detached_fragment(indices)
+            and not self._is_interrupted(ingredient_list, page_reader)
+        )
+        is_known = (
+            self._vocabulary.calculate_known_share(ingredient_list.text)
+            >= MIN_CONVINCING_KNOWN_SHARE
+        )
+        is_reliable = fmean(confidences) >= (
+            MIN_RELIABLE_CONFIDENCE if is_known else MIN_UNKNOWN_TEXT_CONFIDENCE
         )
         return Reading(
             ingredient_list.ingredients,
             self._vocabulary.count_known_words(ingredient_list.text),
             fmean(confidences),
+            is_reliable,
             is_clean,
         )
+
+    def _is_interrupted(self, ingredient_list: IngredientList, page_reader: PageReader) -> bool:
+        """Returns whether the list stops at an unknown name above a line that is hard to read."""
+        successor = page_reader.layout.successors.get(ingredient_list.line_indices[-1])
+        if successor not in page_reader.recognitions:
+            return False
+        is_illegible = page_reader.recognitions[successor].confidence < MIN_RELIABLE_CONFIDENCE
+        return is_illegible and not self._vocabulary.is_known_name(ingredient_list.ingredients[-1])

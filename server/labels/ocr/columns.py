@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from labels.ocr.geometry import END_MARGIN_IN_HEIGHTS, TextLine, measure_luminance
+from labels.ocr.geometry import END_MARGIN_IN_HEIGHTS, TextLine, measure_luminance, select_nearby
 from labels.ocr.inference import Pixels
 from labels.ocr.ink import MIN_ROW_DISTANCE, find_blank_ranges
 
@@ -22,7 +22,9 @@ def split_at_gutters(
     image: Pixels, lines: list[TextLine], fragments: list[TextLine]
 ) -> list[TextLine]:
     """`fragments` are the detector's output, which `lines` were joined from."""
-    return [part for line in lines for part in split_line(image, line, fragments)]
+    return [
+        part for line in lines for part in split_line(image, line, select_nearby(line, fragments))
+    ]
 
 
 def split_line(image: Pixels, line: TextLine, fragments: list[TextLine]) -> list[TextLine]:

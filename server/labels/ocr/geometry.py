@@ -2,6 +2,7 @@
 
 import math
 from dataclasses import dataclass
+from functools import cached_property
 
 import cv2
 import numpy as np
@@ -13,6 +14,9 @@ Coordinates = NDArray[np.float64]
 
 END_MARGIN_IN_HEIGHTS = 0.6
 MAX_CROP_WIDTH = 3200
+# In text heights.
+HORIZONTAL_REACH = 14
+VERTICAL_REACH = 4.5
 
 
 @dataclass(frozen=True, eq=False)
@@ -27,13 +31,21 @@ class TextLine:
     height: float
     angle: float
 
-    @property
+    @cached_property
     def left(self) -> float:
         return float(self.xs[0])
 
-    @property
+    @cached_property
     def right(self) -> float:
         return float(self.xs[-1])
+
+    @cached_property
+    def top(self) -> float:
+        return float(self.ys.min())
+
+    @cached_property
+    def bottom(self) -> float:
+        return float(self.ys.max())
 
     @property
     def width(self) -> float:
@@ -63,6 +75,18 @@ class TextLine:
             [[self.ys[0] - left_slope * distance], self.ys, [self.ys[-1] + right_slope * distance]]
         )
         return TextLine(xs, ys, self.height, self.angle)
+
+
+def select_nearby(line: TextLine, lines: list[TextLine]) -> list[TextLine]:
+    """Returns the lines that can affect the layout of `line`. The exact tests cost far more."""
+    horizontal_reach, vertical_reach = HORIZONTAL_REACH * line.height, VERTICAL_REACH * line.height
+    left, right = line.left - horizontal_reach, line.right + horizontal_reach
+    top, bottom = line.top - vertical_reach, line.bottom + vertical_reach
+    return [
+        other
+        for other in lines
+        if other.bottom > top and other.top < bottom and other.right > left and other.left < right
+    ]
 
 
 def rotate_points(

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 import numpy as np
 
 from labels.ocr.columns import is_glare, split_at_gutters
-from labels.ocr.geometry import TextLine
+from labels.ocr.geometry import TextLine, select_nearby
 from labels.ocr.inference import Pixels
 from labels.ocr.ink import MIN_ROW_DISTANCE, extend_over_ink
 
@@ -57,22 +57,29 @@ class Layout:
 def build_layout(image: Pixels, fragments: list[TextLine]) -> Layout:
     lines = split_at_gutters(image, join_fragments(image, fragments), fragments)
     lines = [
-        extend_over_ink(image, line, lines)
+        extend_over_ink(image, line, select_nearby(line, lines))
         if line.aspect_ratio > MIN_EXTENDED_ASPECT_RATIO
         else line
         for line in lines
     ]
     lines.sort(key=lambda line: float(line.ys.mean()))
-    successors = {index: find_successor(line, lines) for index, line in enumerate(lines)}
-    return Layout(
-        lines, {source: target for source, target in successors.items() if target is not None}
-    )
+    successors = {
+        index: lines.index(successor)
+        for index, line in enumerate(lines)
+        if (successor := find_successor(line, select_nearby(line, lines)))
+    }
+    return Layout(lines, successors)
 
 
 def join_fragments(image: Pixels, fragments: list[TextLine]) -> list[TextLine]:
     lines: list[TextLine] = []
     for fragment in sorted(fragments, key=lambda fragment: fragment.left):
-        candidates = [line for line in lines if is_continuation(image, line, fragment, fragments)]
+        nearby = select_nearby(fragment, fragments)
+        candidates = [
+            line
+            for line in select_nearby(fragment, lines)
+            if is_continuation(image, line, fragment, nearby)
+        ]
         if not candidates:
             lines.append(fragment)
             continue
@@ -141,18 +148,15 @@ def measure_pitch(upper: TextLine, lower: TextLine) -> float | None:
     return lower.get_y(middle) - upper.get_y(middle)
 
 
-def find_successor(line: TextLine, lines: list[TextLine]) -> int | None:
-    """Returns the index of the line in the next row that overlaps `line` the most."""
+def find_successor(line: TextLine, lines: list[TextLine]) -> TextLine | None:
+    """Returns the line in the next row that overlaps `line` the most."""
     pitches = {}
-    for index, other in enumerate(lines):
+    for other in lines:
         pitch = measure_pitch(line, other)
         if pitch is not None and MIN_ROW_DISTANCE < pitch / line.height < MAX_LINK_DISTANCE:
-            pitches[index] = pitch
+            pitches[other] = pitch
     if not pitches:
         return None
     max_pitch = min(pitches.values()) + MAX_BASELINE_OFFSET * line.height
-    row = [index for index in pitches if pitches[index] <= max_pitch]
-    return max(
-        row,
-        key=lambda index: min(line.right, lines[index].right) - max(line.left, lines[index].left),
-    )
+    row = [other for other, pitch in pitches.items() if pitch <= max_pitch]
+    return max(row, key=lambda other: min(line.right, other.right) - max(line.left, other.left))

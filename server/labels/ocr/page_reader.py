@@ -6,7 +6,7 @@ import numpy as np
 
 from labels.ocr.contrast import equalize_line
 from labels.ocr.ctc import Recognition
-from labels.ocr.geometry import TextLine, rectify_line
+from labels.ocr.geometry import END_MARGIN_IN_HEIGHTS, TextLine, rectify_line
 from labels.ocr.inference import OcrModels, Pixels
 from labels.ocr.layout import build_layout, measure_pitch
 from labels.text.evidence import WordEvidence
@@ -19,15 +19,16 @@ RETRY_CONFIDENCE = 0.97
 MIN_RUNNING_TEXT_ASPECT_RATIO = 6
 MIN_CHARACTER_ASPECT_RATIO = 0.33
 RETRY_HORIZONTAL_SCALE = 1.5
-# The total length of the lines recognized for one photo, in text heights: about 7,000 characters.
-LENGTH_BUDGET = 2500
 
 
 class PageReader:
-    def __init__(self, models: OcrModels, image: Pixels, fragments: list[TextLine]) -> None:
+    def __init__(
+        self, models: OcrModels, image: Pixels, fragments: list[TextLine], length_budget: float
+    ) -> None:
+        """`length_budget` limits the total length of the lines to recognize, in text heights."""
         self._models = models
         self._image = image
-        self._remaining_length = float(LENGTH_BUDGET)
+        self.remaining_length = length_budget
         self.layout = build_layout(image, fragments)
         self.recognitions: dict[int, Recognition] = {}
         if self._is_upside_down():
@@ -50,13 +51,21 @@ class PageReader:
     def _recognize_lines(self, lines: list[TextLine]) -> list[Recognition]:
         return self._models.recognize_lines([rectify_line(self._image, line) for line in lines])
 
+    def _take_within_budget(self, indices: Iterable[int]) -> list[int]:
+        taken = []
+        for index in indices:
+            if self.remaining_length > 0:
+                self.remaining_length -= (
+                    self.layout.lines[index].aspect_ratio + 2 * END_MARGIN_IN_HEIGHTS
+                )
+                taken.append(index)
+        return taken
+
     def recognize(self, indices: Iterable[int]) -> list[int]:
         """Recognizes the unread lines among `indices` that fit the budget, and returns those."""
-        unread = []
-        for index in dict.fromkeys(indices):
-            if index not in self.recognitions and self._remaining_length > 0:
-                self._remaining_length -= self.layout.lines[index].aspect_ratio + 1
-                unread.append(index)
+        unread = self._take_within_budget(
+            index for index in dict.fromkeys(indices) if index not in self.recognitions
+        )
         lines = [self.layout.lines[index] for index in unread]
         self.recognitions.update(zip(unread, self._recognize_lines(lines), strict=True))
         return unread
@@ -66,9 +75,9 @@ class PageReader:
 
         Returns whether any line improved.
         """
-        uncertain = [
+        uncertain = self._take_within_budget(
             index for index in indices if self.recognitions[index].confidence < RETRY_CONFIDENCE
-        ]
+        )
         crops = [equalize_line(self._rectify_for_retry(index)) for index in uncertain]
         improved = {
             index: retry

@@ -50,6 +50,8 @@ def test_starts_list_after_heading_or_at_first_name(extract_ingredients, heading
         ". Northfield Labs, Leeds",
         "\n\nNorthfield Labs, Leeds",
         "\nZutaten: Wasser, Zucker",
+        ".\nFrelrom: parabens, talc, lanolin, alcohol, mica",
+        "\n\nBaked in batches with oats, honey, sea salt",
     ],
 )
 def test_ends_list_before_other_text(extract_ingredients, following_text):

@@ -6,7 +6,12 @@ from dataclasses import dataclass
 
 from labels.text.evidence import WordEvidence
 from labels.text.headings import Heading, find_headings
-from labels.text.list_end import OPEN_ENDINGS, find_list_end, get_first_item
+from labels.text.list_end import (
+    OPEN_ENDINGS,
+    find_list_end,
+    get_first_item,
+    starts_with_unknown_heading,
+)
 from labels.text.normalization import fold_text
 from labels.text.passages import Page, Passage, build_passage
 from labels.text.phrases import STATEMENT_PATTERN, count_prose_words
@@ -101,8 +106,7 @@ class ListExtractor:
         for start in [0, *sorted(boundary.end() for boundary in boundaries)]:
             rest = line_text[start:]
             first_item = get_first_item(text[start:])
-            prefix, colon, _ = first_item.partition(":")
-            is_heading = colon and not self._vocabulary.count_known_words(prefix)
+            is_heading = starts_with_unknown_heading(first_item, self._vocabulary)
             ends_sentence = text[start + len(first_item) :].startswith((".\n", ".\f", "\f"))
             is_known = self._vocabulary.calculate_known_share(rest) >= MIN_KNOWN_SHARE
             if is_known and not (is_heading or ends_sentence or count_prose_words(rest)):
@@ -163,7 +167,10 @@ def append_continuation(
             )
         else:
             is_next_column = first.heading is not None and first.is_unfinished
-            is_continuation = is_next_column or second.line_indices[0] == next_index
+            index = second.line_indices[0]
+            is_continuation = is_next_column or (
+                index == next_index and ":" not in page[index].text
+            )
         if is_continuation:
             return IngredientList(
                 first.ingredients + second.ingredients,

@@ -17,7 +17,7 @@ LONG_HEADINGS = split_words(
 )
 SHORT_HEADINGS = split_words(
     "zutaten inci ingr skład slozeni zlozenie sastojci sestavine sastav ainekset innehall bahan "
-    "ramuan συστατικα"
+    "ramuan"
 )
 MAX_EDIT_COUNT = 2
 MAX_MARGIN_LENGTH = 3

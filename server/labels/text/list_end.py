@@ -12,7 +12,12 @@ from labels.text.phrases import (
     MINOR_INGREDIENT_CLAUSE_PATTERN,
     count_prose_words,
 )
-from labels.text.separators import BULLETS, find_full_stops, find_separators
+from labels.text.separators import (
+    BULLETS,
+    find_full_stops,
+    find_separators,
+    uses_full_stop_separators,
+)
 from labels.text.vocabulary import Vocabulary
 
 CLAUSE_PATTERNS = (COLORANT_CLAUSE_PATTERN, MINOR_INGREDIENT_CLAUSE_PATTERN)
@@ -91,6 +96,11 @@ def get_last_item(text: str) -> str:
     return text[max((boundary.end() for boundary in boundaries), default=0) :]
 
 
+def starts_with_unknown_heading(item: str, vocabulary: Vocabulary) -> bool:
+    prefix, colon, _ = item.partition(":")
+    return bool(colon) and not vocabulary.count_known_words(prefix)
+
+
 def is_wrapped_name(before: str, after: str, vocabulary: Vocabulary) -> bool:
     """Returns whether the words on both sides of a break belong to one word or one name."""
     pair = (*split_keys(before)[-1:], *split_keys(after)[:1])
@@ -100,25 +110,23 @@ def is_wrapped_name(before: str, after: str, vocabulary: Vocabulary) -> bool:
 def continues_list(before: str, after: str, vocabulary: Vocabulary) -> bool:
     """Returns whether `after` holds more ingredients although a sentence or paragraph ended."""
     first_item = get_first_item(after)
-    if count_prose_words(first_item):
+    if count_prose_words(first_item) or starts_with_unknown_heading(first_item, vocabulary):
         return False
     if after[0].islower() or after[0] in ",(" or is_wrapped_name(before, after, vocabulary):
         return True
     if any(map(vocabulary.is_known_name, (first_item, first_item.split("\n")[0]))):
         return True
     lookahead = after[:LOOKAHEAD_LENGTH].split(PARAGRAPH_BREAK)[0]
-    uses_full_stops = len(find_full_stops(before)) >= len(find_separators(before))
-    is_followed_by_item = after[len(first_item) :][:1] != "." or uses_full_stops
-    has_several_items = len(find_separators(lookahead)) >= 2
+    if len(first_item) >= len(lookahead.rstrip()) or count_prose_words(lookahead):
+        return False
+    separator_count = len(find_separators(lookahead))
+    if after[len(first_item)] == "." and not uses_full_stop_separators(before):
+        # Either a sentence, or an item between two commas that were both misread.
+        return separator_count > 0 and vocabulary.calculate_known_share(first_item) == 1
     min_known_share = (
-        MAX_OTHER_TEXT_KNOWN_SHARE if has_several_items else MIN_CONTINUATION_KNOWN_SHARE
+        MAX_OTHER_TEXT_KNOWN_SHARE if separator_count > 1 else MIN_CONTINUATION_KNOWN_SHARE
     )
-    return (
-        is_followed_by_item
-        and len(first_item) < len(lookahead.rstrip())
-        and vocabulary.calculate_known_share(lookahead) >= min_known_share
-        and not count_prose_words(lookahead)
-    )
+    return vocabulary.calculate_known_share(lookahead) >= min_known_share
 
 
 def starts_other_text(before: str, after: str, is_open: bool, vocabulary: Vocabulary) -> bool:

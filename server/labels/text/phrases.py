@@ -67,7 +67,14 @@ PROSE_WORDS = frozenset(
         "ist sind nicht haut bei sie wir piel aplicar este pelle kcal kj"
     )
 )
+FUNCTION_WORDS = frozenset(split_words("the an for with in by on at"))
 
 
 def count_prose_words(text: str) -> int:
-    return sum(word in PROSE_WORDS for word in split_words(text))
+    """Counts two function words within one item as one prose word."""
+    items = [split_words(item) for item in re.split(r"[,;()]", text)]
+    return sum(
+        sum(word in PROSE_WORDS for word in words)
+        + sum(word in FUNCTION_WORDS for word in words) // 2
+        for words in items
+    )

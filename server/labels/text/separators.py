@@ -21,6 +21,10 @@ def uses_dash_separators(text: str) -> bool:
     return dash_count >= 2 and dash_count > len(SEPARATOR_PATTERN.findall(text)) / 2
 
 
+def uses_full_stop_separators(text: str) -> bool:
+    return len(find_full_stops(text)) >= len(find_separators(text))
+
+
 def find_separators(text: str) -> list[re.Match[str]]:
     """Returns the commas, semicolons, bullets and, where they are the label's style, dashes."""
     separators = list(SEPARATOR_PATTERN.finditer(text))

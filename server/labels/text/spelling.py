@@ -9,7 +9,7 @@ from labels.text.evidence import WordEvidence, calculate_log_likelihood
 from labels.text.normalization import WORD_PATTERN, create_key, fold_text
 from labels.text.vocabulary import Vocabulary
 
-MIN_CORRECTABLE_LENGTH = 3
+MIN_CORRECTABLE_LENGTH = 2
 MIN_JOINED_WORD_LENGTH = 4
 MIN_BROKEN_WORD_LENGTH = 6
 CHARACTERS_PER_EDIT = 4
@@ -61,7 +61,8 @@ def correct_spelling(text: str, vocabulary: Vocabulary, evidence: WordEvidence) 
     keys = ["", *(create_key(word.group()) for word in words), ""]
     for index, word in reversed(list(enumerate(words, start=1))):
         key = keys[index]
-        if len(key) < MIN_CORRECTABLE_LENGTH or sum(map(str.isdigit, word.group())) > 1:
+        # A digit is a misread letter only in a long word; "B12" and "E471" are codes.
+        if len(key) < MIN_CORRECTABLE_LENGTH or sum(map(str.isdigit, word.group())) > len(key) // 6:
             continue
         correction = split_joined_words(key, vocabulary) or find_nearest_word(
             keys[index - 1 : index + 2], vocabulary, evidence
@@ -102,9 +103,7 @@ def find_broken_word(left: str, right: str, vocabulary: Vocabulary) -> str | Non
     words = [
         word
         for word, distance, _ in nearby_keys
-        if len(word) == len(key) + distance
-        and word.startswith(left_key)
-        and word.endswith(right_key)
+        if len(word) >= len(key) and distance <= len(word) // CHARACTERS_PER_EDIT
     ]
     return vocabulary.words[words[0]] if len(words) == 1 else None
 
