@@ -1,6 +1,8 @@
 import uuid
-from dataclasses import dataclass, replace
+from dataclasses import dataclass, field, replace
 from datetime import datetime
+
+from catalogue.models import Category
 
 # Changing this value changes every product id, which phones and overrides store.
 PRODUCT_ID_NAMESPACE = uuid.UUID("5b0f1c1e-7c54-4b8e-9d0a-3f6a2c8e41d7")
@@ -23,6 +25,8 @@ class ProductRecord:
     glycemic_load: float | None = None
     is_glycemic_load_estimated: bool = False
     sugars_g: float | None = None
+    # Whether the source gives a carbohydrate amount. Not stored.
+    has_carbohydrate: bool = field(default=False, compare=False)
     # The number of distinct people who scanned the product; 0 when unknown.
     popularity: int = 0
     # Timezone-aware. A record that is older than the stored one only fills its empty values.
@@ -41,9 +45,11 @@ def create_product_id(record: ProductRecord) -> uuid.UUID:
 def merge_records(stored: ProductRecord, incoming: ProductRecord) -> ProductRecord:
     """Returns the newer record with its empty values filled from the older one."""
     newer, older = (stored, incoming) if is_older(incoming, stored) else (incoming, stored)
-    # A category without a product type is only a default.
-    classified = older if older.product_type and not newer.product_type else newer
-    with_load = older if newer.glycemic_load is None else newer
+    classified = select_classified_record(newer, older)
+    is_skincare = classified.category == Category.SKINCARE
+    # The older load describes another recipe, unless the newer record has no nutrition at all.
+    with_load = newer if has_nutrition(newer) else older
+    sugars_g = older.sugars_g if newer.sugars_g is None else newer.sugars_g
     with_ingredients = newer if newer.ingredients_text else older
     return replace(
         newer,
@@ -54,12 +60,36 @@ def merge_records(stored: ProductRecord, incoming: ProductRecord) -> ProductReco
         category=classified.category,
         product_type=classified.product_type,
         ingredients_text=with_ingredients.ingredients_text,
-        glycemic_load=with_load.glycemic_load,
-        is_glycemic_load_estimated=with_load.is_glycemic_load_estimated,
-        sugars_g=older.sugars_g if newer.sugars_g is None else newer.sugars_g,
-        popularity=incoming.popularity or stored.popularity,
+        glycemic_load=None if is_skincare else with_load.glycemic_load,
+        is_glycemic_load_estimated=not is_skincare and with_load.is_glycemic_load_estimated,
+        sugars_g=None if is_skincare else sugars_g,
+        has_carbohydrate=with_load.has_carbohydrate,
+        popularity=merge_popularity(newer, older),
         source_modified_at=newer.source_modified_at or older.source_modified_at,
     )
+
+
+def select_classified_record(newer: ProductRecord, older: ProductRecord) -> ProductRecord:
+    """Food with no product type is only the default, so it contradicts no other category."""
+    if newer.product_type or newer.category not in (Category.FOOD, older.category):
+        return newer
+    return older
+
+
+def has_nutrition(record: ProductRecord) -> bool:
+    return (
+        record.has_carbohydrate or record.sugars_g is not None or record.glycemic_load is not None
+    )
+
+
+def merge_popularity(newer: ProductRecord, older: ProductRecord) -> int:
+    """Returns the newer count, or the higher one when the dates cannot order the counts.
+
+    A scan does not change `source_modified_at`, and a count may be inherited from another source.
+    """
+    if newer.data_source == older.data_source and is_older(older, newer):
+        return newer.popularity or older.popularity
+    return max(newer.popularity, older.popularity)
 
 
 def is_older(record: ProductRecord, other: ProductRecord) -> bool:

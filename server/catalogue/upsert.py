@@ -17,7 +17,10 @@ from catalogue.search.indexing import SearchColumns, create_search_columns, get_
 
 BATCH_SIZE = 5000
 WRITE_LOCK_ID = 7_001
-RECORD_COLUMNS = [field.name for field in fields(ProductRecord) if field.name != "source_key"]
+UNSTORED_FIELDS = {"source_key", "has_carbohydrate"}
+RECORD_COLUMNS = [
+    field.name for field in fields(ProductRecord) if field.name not in UNSTORED_FIELDS
+]
 
 COPY_PRODUCTS_SQL = (
     f"COPY catalogue_product (id, {', '.join([*RECORD_COLUMNS, *SearchColumns._fields])}) "

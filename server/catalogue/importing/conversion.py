@@ -1,11 +1,16 @@
 """Converts a dump row to a catalogue record."""
 
 import re
+from dataclasses import replace
 from datetime import UTC, datetime
 
 from catalogue.barcodes import normalize_barcode
 from catalogue.importing.classification import classify_row
-from catalogue.importing.nutrition import estimate_glycemic_load, get_sugars
+from catalogue.importing.nutrition import (
+    estimate_glycemic_load,
+    get_available_carbohydrate,
+    get_sugars,
+)
 from catalogue.importing.rows import DumpRow, InvalidRowError, SkipReason
 from catalogue.importing.text import (
     clean_line,
@@ -40,6 +45,8 @@ def create_record(row: DumpRow) -> ProductRecord:
     if not all(map(is_valid_unicode, (name, brand, ingredients_text))):
         raise InvalidRowError(SkipReason.INVALID_ENCODING)
 
+    if name != row.name:
+        row = replace(row, name=name)
     rule = classify_row(row)
     glycemic_load = estimate_glycemic_load(row, rule)
     return ProductRecord(
@@ -54,6 +61,7 @@ def create_record(row: DumpRow) -> ProductRecord:
         glycemic_load=glycemic_load,
         is_glycemic_load_estimated=glycemic_load is not None,
         sugars_g=None if rule.category == Category.SKINCARE else get_sugars(row.nutrients),
+        has_carbohydrate=get_available_carbohydrate(row.nutrients) is not None,
         popularity=row.scan_count,
         source_modified_at=row.modified_at or UNKNOWN_DATE,
     )

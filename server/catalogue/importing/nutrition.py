@@ -23,8 +23,10 @@ LOW_CARBOHYDRATE_PATTERN = re.compile(
 
 
 def get_sugars(nutrients: Nutrients) -> float | None:
-    if nutrients.sugars is None or not is_plausible(nutrients):
+    if not is_plausible(nutrients):
         return None
+    if nutrients.sugars is None:
+        return 0.0 if nutrients.carbohydrate == 0 else None
     return round(nutrients.sugars, 1)
 
 

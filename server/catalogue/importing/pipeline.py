@@ -1,4 +1,4 @@
-"""Imports one dump: parse and stage every row, then write the latest row of each product."""
+"""Imports one dump: parse and stage every row, merge duplicates, then write the products."""
 
 from collections import Counter
 from collections.abc import Callable, Iterator
@@ -38,13 +38,13 @@ def import_dump(dump: Dump, report_progress: ProgressReporter) -> ImportSummary:
     with open_temporary_database() as database:
         staging = StagingTable(database)
         skipped = stage_rows(dump, staging, report_progress)
-        record_count, product_count = staging.count_records()
-        if not record_count:
+        skipped += Counter({SkipReason.DUPLICATE: staging.merge_duplicates()})
+        product_count = staging.count_records()
+        if not product_count:
             raise DumpError(f"{dump.name} has no importable product{format_skipped(skipped)}")
-        skipped += Counter({SkipReason.DUPLICATE: record_count - product_count})
 
         def read_current_records() -> Iterator[ProductRecord]:
-            for count, (record, is_discontinued) in enumerate(staging.read_latest_records(), 1):
+            for count, (record, is_discontinued) in enumerate(staging.read_records(), 1):
                 if is_discontinued:
                     skipped[SkipReason.DISCONTINUED] += 1
                 else:

@@ -7,14 +7,13 @@ from datetime import datetime
 
 import orjson
 
-from catalogue.records import ProductRecord
+from catalogue.records import ProductRecord, merge_records
 
-SELECT_LATEST_SQL = """
-    SELECT is_discontinued, record FROM staged WHERE rowid IN (
-        SELECT first_value(rowid) OVER (PARTITION BY key ORDER BY modified_at DESC, rowid DESC)
-        FROM staged
-    )
+FIND_DUPLICATES_SQL = """
+    CREATE INDEX staged_key ON staged (key);
+    CREATE TABLE duplicate AS SELECT key FROM staged GROUP BY key HAVING count(*) > 1;
 """
+SELECT_VERSIONS_SQL = "SELECT rowid, record FROM staged WHERE key = ? ORDER BY modified_at, rowid"
 
 
 def open_temporary_database() -> closing[sqlite3.Connection]:
@@ -35,16 +34,38 @@ class StagingTable:
             (key, modified_at, is_discontinued, orjson.dumps(record)),
         )
 
-    def count_records(self) -> tuple[int, int]:
-        """Returns the number of records and the number of distinct products."""
-        query = "SELECT count(*), count(DISTINCT key) FROM staged"
-        record_count, product_count = self.database.execute(query).fetchone()
-        return record_count, product_count
+    def merge_duplicates(self) -> int:
+        """Merges the records of each product into the latest one. Returns the number removed."""
+        self.database.executescript(FIND_DUPLICATES_SQL)
+        keys = self.database.execute("SELECT key FROM duplicate")
+        return sum(self.merge_versions(key) for (key,) in keys)
 
-    def read_latest_records(self) -> Iterator[tuple[ProductRecord, bool]]:
-        """Yields the latest record of each product and whether it is discontinued."""
-        for is_discontinued, data in self.database.execute(SELECT_LATEST_SQL):
-            values = orjson.loads(data)
-            if modified_at := values["source_modified_at"]:
-                values["source_modified_at"] = datetime.fromisoformat(modified_at)
-            yield ProductRecord(**values), bool(is_discontinued)
+    def merge_versions(self, key: str) -> int:
+        versions = self.database.execute(SELECT_VERSIONS_SQL, [key])
+        latest_row_id, data = next(versions)
+        record = decode_record(data)
+        for row_id, data in versions:
+            latest_row_id, record = row_id, merge_records(record, decode_record(data))
+        self.database.execute(
+            "UPDATE staged SET record = ? WHERE rowid = ?", (orjson.dumps(record), latest_row_id)
+        )
+        return self.database.execute(
+            "DELETE FROM staged WHERE key = ? AND rowid != ?", (key, latest_row_id)
+        ).rowcount
+
+    def count_records(self) -> int:
+        record_count: int = self.database.execute("SELECT count(*) FROM staged").fetchone()[0]
+        return record_count
+
+    def read_records(self) -> Iterator[tuple[ProductRecord, bool]]:
+        """Yields each record, in the dump's order, and whether it is discontinued."""
+        query = "SELECT record, is_discontinued FROM staged ORDER BY rowid"
+        for data, is_discontinued in self.database.execute(query):
+            yield decode_record(data), bool(is_discontinued)
+
+
+def decode_record(data: bytes) -> ProductRecord:
+    values = orjson.loads(data)
+    if modified_at := values["source_modified_at"]:
+        values["source_modified_at"] = datetime.fromisoformat(modified_at)
+    return ProductRecord(**values)

@@ -20,12 +20,12 @@ def starter_records():
 
 @pytest.fixture
 def write_list(tmp_path):
-    def write(*lines):
+    def write_lines(*lines):
         path = tmp_path / "products.csv"
         path.write_text("\n".join([HEADER, *lines]), encoding="utf-8")
         return path
 
-    return write
+    return write_lines
 
 
 def test_starter_covers_food_and_skincare(starter_records):

@@ -52,3 +52,15 @@ def test_discards_impossible_nutrients(sugars):
 @pytest.mark.parametrize("sugars", [0, 50.5])
 def test_keeps_zero_and_rounded_sugars(sugars):
     assert create_bread_record(sugars_100g=sugars).sugars_g == sugars
+
+
+@pytest.mark.parametrize(
+    ("html_name", "name"),
+    [("<b>Cola Classic</b>&nbsp;", "Cola Classic"), ("Sugar&nbsp;free cola", "Sugar free cola")],
+)
+def test_html_in_name_changes_neither_type_nor_load(html_name, name):
+    values = {"categories_tags": "", "carbohydrates_100g": 10}
+
+    record = create_bread_record(product_name=html_name, **values)
+
+    assert record == create_bread_record(product_name=name, **values)
