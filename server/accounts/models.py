@@ -7,8 +7,16 @@ from django.db import models
 
 class UserManager(models.Manager["User"]):
     def get_or_create_for_device(self, device_id: uuid.UUID) -> "User":
+        """Locks the user's row until the transaction ends, so that deletion has to wait."""
         device_id_hash = hashlib.sha256(device_id.bytes).hexdigest()
-        return self.get_or_create(device_id_hash=device_id_hash)[0]
+        # An upsert cannot violate the unique constraint, whose error PostgreSQL logs with the hash.
+        self.bulk_create(
+            [User(device_id_hash=device_id_hash)],
+            update_conflicts=True,
+            unique_fields=["device_id_hash"],
+            update_fields=["device_id_hash"],
+        )
+        return self.get(device_id_hash=device_id_hash)
 
 
 class User(models.Model):
