@@ -24,6 +24,7 @@ class Candidate(NamedTuple):
     product_type: str | None
     data_source: str
     popularity: int
+    sugars_g: float | None
 
 
 COLUMNS = ", ".join(Candidate._fields)

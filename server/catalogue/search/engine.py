@@ -74,13 +74,23 @@ def find_matches_with_correction(
 def find_matches_without_brand(
     words: list[str], category: str | None
 ) -> tuple[list[ProductMatch], str | None]:
-    """Drops the first or last word if the rest is an exact name: many rows record no brand."""
+    """Drops a leading or trailing brand if the rest is an exact name: many rows record no brand."""
     if len(words) > MIN_NAME_WORD_COUNT:
-        for name_words in (words[1:], words[:-1]):
-            matches = find_matches(create_terms(name_words), category)
-            if any(match.name_words == name_words and not match.brand_words for match in matches):
+        for brand_word, name_words in ((words[0], words[1:]), (words[-1], words[:-1])):
+            matches = [
+                match
+                for match in find_matches(create_terms(name_words), category)
+                if match.name_words == name_words and not (match.brand_words or match.is_starter)
+            ]
+            if matches and is_brand(brand_word, category):
                 return matches, " ".join(name_words)
     return [], None
+
+
+def is_brand(word: str, category: str | None) -> bool:
+    """False for a word such as "vegan", which most products that match it have in their name."""
+    matches = find_matches(create_terms([word]), category)
+    return sum(map(is_brand_matched, matches)) * 2 >= len(matches)
 
 
 def find_matches(terms: list[Term], category: str | None) -> list[ProductMatch]:

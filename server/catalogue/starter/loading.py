@@ -1,13 +1,24 @@
-from collections.abc import Iterable
+from collections import Counter
+from collections.abc import Iterable, Iterator
 from dataclasses import replace
 from pathlib import Path
 
 from django.db import transaction
 
 from catalogue.models import Product
-from catalogue.records import create_product_id
+from catalogue.records import ProductRecord, create_product_id
 from catalogue.starter.reading import read_product_list
 from catalogue.upsert import delete_products, load_records, upsert_products
+
+MAX_POPULARITY = 3
+
+
+def assign_popularity(records: Iterable[ProductRecord]) -> Iterator[ProductRecord]:
+    """Ranks the first rows of each product type higher: whole milk precedes goat's milk."""
+    type_counts: Counter[str | None] = Counter()
+    for record in records:
+        yield replace(record, popularity=max(0, MAX_POPULARITY - type_counts[record.product_type]))
+        type_counts[record.product_type] += 1
 
 
 @transaction.atomic
@@ -16,7 +27,7 @@ def load_product_lists(paths: Iterable[Path], data_source: str) -> int:
     records = {
         create_product_id(record): record
         for path in paths
-        for record in read_product_list(path, data_source)
+        for record in assign_popularity(read_product_list(path, data_source))
     }
     stored_ids = Product.objects.filter(data_source=data_source).values_list("id", flat=True)
     # An upsert never clears a value, so an edited product is deleted and added under the same id.

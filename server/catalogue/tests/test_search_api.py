@@ -3,18 +3,22 @@ import pytest
 from catalogue.tests.factories import create_product, create_products
 
 
-def search(api_client, **parameters):
+def request_search(api_client, **parameters):
     return api_client.get("/products/search", parameters).json()
 
 
 def test_no_match_returns_an_empty_page(api_client):
-    assert search(api_client, q="zz") == {"results": [], "correctedQuery": None, "nextOffset": None}
+    assert request_search(api_client, q="zz") == {
+        "results": [],
+        "correctedQuery": None,
+        "nextOffset": None,
+    }
 
 
 def test_reports_the_corrected_query(api_client):
     create_product("Banana")
 
-    assert search(api_client, q="bannana")["correctedQuery"] == "banana"
+    assert request_search(api_client, q="bannana")["correctedQuery"] == "banana"
 
 
 @pytest.mark.parametrize(
@@ -26,7 +30,7 @@ def test_filters_by_category(api_client, query, category, expected_categories):
     for product_category in ("food", "drink", "skincare"):
         create_product("Coconut", category=product_category)
 
-    results = search(api_client, q=query, category=category)["results"]
+    results = request_search(api_client, q=query, category=category)["results"]
 
     assert {result["category"] for result in results} == expected_categories
 
@@ -36,7 +40,7 @@ def test_pages_list_each_product_once(api_client):
     product_ids, offset = [], 0
 
     while offset is not None:
-        page = search(api_client, q="bread", offset=offset)
+        page = request_search(api_client, q="bread", offset=offset)
         product_ids += [result["id"] for result in page["results"]]
         offset = page["nextOffset"]
 
@@ -55,7 +59,7 @@ def test_pages_list_each_product_once(api_client):
     ],
 )
 def test_invalid_parameter_is_named_in_the_error(api_client, parameters, field):
-    error = search(api_client, **parameters)
+    error = request_search(api_client, **parameters)
 
     assert (error["code"], error["detail"].split(":")[0]) == ("invalid", field)
 
@@ -64,4 +68,4 @@ def test_query_count_does_not_depend_on_the_result_count(api_client, django_asse
     create_products(40, "Rye bread")
 
     with django_assert_max_num_queries(9):
-        search(api_client, q="bread")
+        request_search(api_client, q="bread")

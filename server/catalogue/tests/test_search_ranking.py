@@ -1,5 +1,6 @@
 import pytest
 
+from catalogue.models import DataSource
 from catalogue.search.candidates import CANDIDATE_LIMIT
 from catalogue.search.duplicates import MAX_PRODUCTS_PER_NAME
 from catalogue.search.engine import search_products
@@ -102,3 +103,26 @@ def test_one_name_does_not_fill_the_page():
     create_product("Oat milk")
 
     assert search_names("milk").index("Oat milk") == MAX_PRODUCTS_PER_NAME
+
+
+def test_copy_with_other_sugars_follows_the_distinct_products():
+    create_product("Fruit punch", brand="Halden", sugars_g=8.4, popularity=900)
+    create_product("Fruit punch", brand="Halden", sugars_g=0, popularity=800)
+    create_product("Fruit punch ice lolly", sugars_g=15)
+
+    products = search_products("fruit punch").products
+
+    assert [product.sugars_g for product in products] == [8.4, 15, 0]
+
+
+def test_descriptive_word_is_not_dropped_as_a_brand():
+    create_product("Hot chocolate")
+    create_product("Vegan sausages")
+
+    assert search_names("vegan hot chocolate") == []
+
+
+def test_unknown_word_is_not_dropped_to_reach_a_starter_product():
+    create_product("White bread", data_source=DataSource.STARTER)
+
+    assert search_names("keto white bread") == []
