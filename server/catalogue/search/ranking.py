@@ -17,6 +17,7 @@ BRAND_WEIGHT = 2.0
 # Per tenfold increase in popularity.
 POPULARITY_WEIGHT = 1.0
 STARTER_WEIGHT = 3.0
+BROKEN_CLAIM_PENALTY = 20.0
 
 
 def rank_candidates(candidates: list[Candidate], terms: list[Term]) -> list[ProductMatch]:
@@ -58,7 +59,16 @@ def calculate_relevance(match: ProductMatch) -> float:
         + BRAND_WEIGHT * is_brand_matched(match)
         + POPULARITY_WEIGHT * math.log10(1 + match.candidate.popularity)
         + STARTER_WEIGHT * match.is_starter
+        - BROKEN_CLAIM_PENALTY * is_claim_broken(match)
     )
+
+
+def is_claim_broken(match: ProductMatch) -> bool:
+    """True when "dairy free" matched apart, as in "Dairy Pure fat free milk"."""
+    claims = {pair for pair in pairwise(match.matched_words) if pair[1] == "free"}
+    if not claims or "free" in match.brand_words:
+        return False
+    return not claims.issubset(pairwise(match.brand_words + match.name_words))
 
 
 def is_brand_matched(match: ProductMatch) -> bool:

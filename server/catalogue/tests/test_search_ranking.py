@@ -126,3 +126,10 @@ def test_unknown_word_is_not_dropped_to_reach_a_starter_product():
     create_product("White bread", data_source=DataSource.STARTER)
 
     assert search_names("keto white bread") == []
+
+
+def test_free_from_claim_ranks_as_a_phrase():
+    create_product("Fat free milk", brand="Dairy Lane", popularity=5000)
+    create_product("Dairy free oat and almond blend milk drink")
+
+    assert search_names("dairy free milk")[0] == "Dairy free oat and almond blend milk drink"
