@@ -3,18 +3,25 @@
 from collections import Counter
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
+from itertools import islice
+from typing import TypeVar
 
 from catalogue.importing.conversion import create_record
 from catalogue.importing.dump import Dump, DumpError
 from catalogue.importing.formats import create_reader
-from catalogue.importing.rows import InvalidRowError, SkipReason
-from catalogue.importing.staging import StagingTable, open_temporary_database
+from catalogue.importing.rows import DumpRow, InvalidRowError, SkipReason
+from catalogue.importing.staging import StagedRecord, StagingTable, open_temporary_database
 from catalogue.records import ProductRecord
 from catalogue.upsert import upsert_products
 
-PROGRESS_INTERVAL = 25_000
+# Running each step over a chunk of rows keeps its code in the CPU's caches, which is much faster
+# than running all steps for each row.
+CHUNK_SIZE = 200
+PROGRESS_INTERVAL = 125 * CHUNK_SIZE
 
 ProgressReporter = Callable[[str], object]
+Item = TypeVar("Item")
+Result = TypeVar("Result")
 
 
 @dataclass(frozen=True)
@@ -63,17 +70,33 @@ def stage_rows(
     report_progress(f"Reading {dump.name}")
     reader = create_reader(dump)
     skipped: Counter[SkipReason] = Counter()
-    for row_count, document in enumerate(reader.documents, 1):
-        try:
-            if document is None:
-                raise InvalidRowError(SkipReason.MALFORMED)
-            row = reader.parse_document(document)
-            staging.add_record(create_record(row), row.is_discontinued)
-        except InvalidRowError as error:
-            skipped[error.reason] += 1
+    row_count = 0
+    while chunk := list(islice(reader.documents, CHUNK_SIZE)):
+        documents = [document for document in chunk if document is not None]
+        skipped += Counter({SkipReason.MALFORMED: len(chunk) - len(documents)})
+        rows = convert_valid_items(reader.parse_document, documents, skipped)
+        staging.add_records(convert_valid_items(create_staged_record, rows, skipped))
+        row_count += len(chunk)
         if row_count % PROGRESS_INTERVAL == 0:
             report_progress(f"Reading: {row_count:,} rows")
     return skipped
+
+
+def create_staged_record(row: DumpRow) -> StagedRecord:
+    return StagedRecord(create_record(row), row.is_discontinued)
+
+
+def convert_valid_items(
+    convert: Callable[[Item], Result], items: list[Item], skipped: Counter[SkipReason]
+) -> list[Result]:
+    """Counts in `skipped` the items for which `convert` raises InvalidRowError."""
+    results = []
+    for item in items:
+        try:
+            results.append(convert(item))
+        except InvalidRowError as error:
+            skipped[error.reason] += 1
+    return results
 
 
 def format_skipped(skipped: Counter[SkipReason]) -> str:

@@ -4,6 +4,7 @@ import sqlite3
 from collections.abc import Iterator
 from contextlib import closing
 from datetime import datetime
+from typing import NamedTuple
 
 import orjson
 
@@ -16,6 +17,11 @@ FIND_DUPLICATES_SQL = """
 SELECT_VERSIONS_SQL = "SELECT rowid, record FROM staged WHERE key = ? ORDER BY modified_at, rowid"
 
 
+class StagedRecord(NamedTuple):
+    record: ProductRecord
+    is_discontinued: bool
+
+
 def open_temporary_database() -> closing[sqlite3.Connection]:
     """An empty name creates an on-disk database that SQLite deletes even after a crash."""
     return closing(sqlite3.connect(""))
@@ -26,13 +32,9 @@ class StagingTable:
         self.database = database
         database.execute("CREATE TABLE staged (key, modified_at, is_discontinued, record)")
 
-    def add_record(self, record: ProductRecord, is_discontinued: bool) -> None:
-        key = record.barcode or f"{record.data_source}:{record.source_key}"
-        modified_at = record.source_modified_at and record.source_modified_at.timestamp()
-        self.database.execute(
-            "INSERT INTO staged VALUES (?, ?, ?, ?)",
-            (key, modified_at, is_discontinued, orjson.dumps(record)),
-        )
+    def add_records(self, records: list[StagedRecord]) -> None:
+        rows = [encode_row(record, is_discontinued) for record, is_discontinued in records]
+        self.database.executemany("INSERT INTO staged VALUES (?, ?, ?, ?)", rows)
 
     def merge_duplicates(self) -> int:
         """Merges the records of each product into the latest one. Returns the number removed."""
@@ -57,11 +59,17 @@ class StagingTable:
         record_count: int = self.database.execute("SELECT count(*) FROM staged").fetchone()[0]
         return record_count
 
-    def read_records(self) -> Iterator[tuple[ProductRecord, bool]]:
-        """Yields each record, in the dump's order, and whether it is discontinued."""
+    def read_records(self) -> Iterator[StagedRecord]:
+        """Yields the records in the dump's order."""
         query = "SELECT record, is_discontinued FROM staged ORDER BY rowid"
         for data, is_discontinued in self.database.execute(query):
-            yield decode_record(data), bool(is_discontinued)
+            yield StagedRecord(decode_record(data), bool(is_discontinued))
+
+
+def encode_row(record: ProductRecord, is_discontinued: bool) -> tuple[object, ...]:
+    key = record.barcode or f"{record.data_source}:{record.source_key}"
+    modified_at = record.source_modified_at and record.source_modified_at.timestamp()
+    return key, modified_at, is_discontinued, orjson.dumps(record)
 
 
 def decode_record(data: bytes) -> ProductRecord:
