@@ -4,6 +4,8 @@ import csv
 import posixpath
 import sqlite3
 from collections.abc import Iterator, Sequence
+from itertools import filterfalse
+from operator import itemgetter
 
 from django.core.files.storage import Storage
 
@@ -16,6 +18,7 @@ from catalogue.importing.usda import NUTRIENT_IDS, normalize_id
 PRODUCT_FILE_NAME = "branded_food.csv"
 DATE_FORMAT = "%Y-%m-%d"
 ID_COLUMNS = {"fdc_id", "nutrient_id", "gtin_upc"}
+NUTRIENT_COLUMNS = ("fdc_id", "nutrient_id", "amount")
 JSON_KEYS_BY_COLUMN = {
     "fdc_id": "fdcId",
     "gtin_upc": "gtinUpc",
@@ -65,11 +68,14 @@ def index_foods(database: sqlite3.Connection, dump: Dump) -> None:
 
 
 def index_nutrients(database: sqlite3.Connection, dump: Dump) -> None:
-    rows = filter(None, read_columns(dump, ("fdc_id", "nutrient_id", "amount")))
-    database.execute("CREATE TABLE nutrient (fdc_id, nutrient_id, amount)")
-    database.executemany(
-        "INSERT INTO nutrient VALUES (?, ?, ?)", (row for row in rows if row[1] in NUTRIENT_IDS)
+    # Most rows hold other nutrients, so they are dropped before they are cleaned.
+    rows = (
+        clean_cells(NUTRIENT_COLUMNS, cells)
+        for cells in read_raw_columns(dump, NUTRIENT_COLUMNS)
+        if cells and normalize_id(cells[1].strip()) in NUTRIENT_IDS
     )
+    database.execute("CREATE TABLE nutrient (fdc_id, nutrient_id, amount)")
+    database.executemany("INSERT INTO nutrient VALUES (?, ?, ?)", filter(None, rows))
     database.execute("CREATE INDEX nutrient_index ON nutrient (fdc_id)")
 
 
@@ -92,19 +98,28 @@ def create_document(database: sqlite3.Connection, cells: list[str]) -> JsonObjec
 
 def read_columns(dump: Dump, columns: Sequence[str]) -> Iterator[list[str] | None]:
     """Yields the cells of `columns` for each row, or None for a malformed row."""
+    for cells in read_raw_columns(dump, columns):
+        yield None if cells is None else clean_cells(columns, cells)
+
+
+def clean_cells(columns: Sequence[str], cells: Sequence[str]) -> list[str] | None:
+    """Returns None when `cells` hold invalid UTF-8."""
+    if not is_valid_unicode("".join(cells)):
+        return None
+    return [
+        normalize_id(cell.strip()) if column in ID_COLUMNS else cell.strip()
+        for column, cell in zip(columns, cells, strict=True)
+    ]
+
+
+def read_raw_columns(dump: Dump, columns: Sequence[str]) -> Iterator[Sequence[str] | None]:
+    """Yields None for a row with the wrong number of cells."""
     with dump.open_text() as file:
         header = [cell.strip().lower() for cell in next(csv.reader([file.readline()]))]
         dump.require_columns(header, columns, "a comma-separated UTF-8 USDA file")
-        converters = [
-            (header.index(column), normalize_id if column in ID_COLUMNS else str)
-            for column in columns
-        ]
+        select_cells = itemgetter(*map(header.index, columns))
         cells = header
-        for cells in csv.reader((line for line in file if not line.isspace()), strict=True):
-            if len(cells) != len(header):
-                yield None
-                continue
-            selected = [convert(cells[index].strip()) for index, convert in converters]
-            yield selected if is_valid_unicode("".join(selected)) else None
+        for cells in csv.reader(filterfalse(str.isspace, file), strict=True):
+            yield select_cells(cells) if len(cells) == len(header) else None
         if len(cells) < len(header):
             raise dump.create_truncation_error()
