@@ -31,10 +31,14 @@ class CtcDecoder:
         alphabet_indices = np.array(
             [get_alphabet_index(character) for character in self._characters]
         )
-        self._letter_classes = np.flatnonzero(alphabet_indices)
-        self._folding_matrix = np.eye(len(KEY_ALPHABET), dtype=np.float32)[
-            alphabet_indices[self._letter_classes]
+        # Sorted by alphabet column, so that one np.add.reduceat folds them. A matrix product would
+        # start BLAS threads that spin.
+        self._letter_classes = np.argsort(alphabet_indices)[
+            np.count_nonzero(alphabet_indices == 0) :
         ]
+        self._column_offsets = np.searchsorted(
+            alphabet_indices[self._letter_classes], range(1, len(KEY_ALPHABET))
+        )
 
     def decode(self, probabilities: NDArray[np.float32]) -> Recognition:
         """Decodes greedily. `probabilities` has one row per frame and one column per class."""
@@ -49,8 +53,10 @@ class CtcDecoder:
         )
         confidence = float(np.maximum.reduceat(frame_probabilities, frames).mean())
 
-        folded = probabilities[:, self._letter_classes] @ self._folding_matrix
-        folded[:, 0] = 1 - folded.sum(axis=1)
+        letters = np.add.reduceat(
+            probabilities[:, self._letter_classes], self._column_offsets, axis=1
+        )
+        folded = np.column_stack([1 - letters.sum(axis=1), letters])
         log_probabilities = np.log(np.maximum(folded, MIN_PROBABILITY))
         # A word's frames include its two delimiters, either of which may be a lost letter.
         bounds = [0, *frames, len(classes)]
