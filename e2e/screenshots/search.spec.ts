@@ -39,6 +39,14 @@ test('search start, results and recent products', async ({
   await takeScreenshot('search-offline');
 });
 
+test('search start, scrolled', async ({ app, page, takeScreenshot }) => {
+  await app.launch('diary');
+  await app.openTab('Search');
+  await app.getText('Recently viewed').hover();
+  await page.mouse.wheel(0, 200);
+  await takeScreenshot('search-recent-scrolled');
+});
+
 test('search loading', async ({ app, page, takeScreenshot }) => {
   await page.route(SEARCH_URL, () => {});
   await app.launch();

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { ActionButton } from '../../../components/ActionButton';
+import { FadeInView } from '../../../components/FadeInView';
 import { RowGroup } from '../../../components/RowGroup';
 
 interface ExpandableRowsProps {
@@ -14,13 +15,18 @@ export function ExpandableRows({
 }: ExpandableRowsProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const hiddenCount = rows.length - collapsedCount;
+  const fadingRows = rows.map((row, index) => (
+    <FadeInView key={row.key} index={index}>
+      {row}
+    </FadeInView>
+  ));
   // The button is as tall as a row, so it never replaces a single row.
   if (hiddenCount <= 1) {
-    return <RowGroup>{rows}</RowGroup>;
+    return <RowGroup>{fadingRows}</RowGroup>;
   }
   return (
     <RowGroup>
-      {isExpanded ? rows : rows.slice(0, collapsedCount)}
+      {isExpanded ? fadingRows : fadingRows.slice(0, collapsedCount)}
       <ActionButton
         label={isExpanded ? 'Show fewer' : `Show ${hiddenCount} more`}
         variant="plain"

@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
+import { FadeInView } from '../../../components/FadeInView';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -45,12 +46,10 @@ export function EntryGroup({
         action={action}
       />
       <RowGroup>
-        {entries.map(entry => (
-          <EntryRow
-            key={entry.id}
-            entry={entry}
-            onPress={() => onEdit(entry)}
-          />
+        {entries.map((entry, index) => (
+          <FadeInView key={entry.id} index={index}>
+            <EntryRow entry={entry} onPress={() => onEdit(entry)} />
+          </FadeInView>
         ))}
         {entries.length === 0 && (
           <ListRow

@@ -1,5 +1,6 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement } from 'react';
+import { FadeInView } from '../../../components/FadeInView';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import { ProductRow } from '../../../components/ProductRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -37,12 +38,13 @@ export function AlternativeList({
     <>
       <SectionHeader title="Higher-scoring options" />
       <RowGroup>
-        {alternatives.map(alternative => (
-          <ProductRow
-            key={alternative.id}
-            product={alternative}
-            onPress={() => openProduct(alternative, { logDate })}
-          />
+        {alternatives.map((alternative, index) => (
+          <FadeInView key={alternative.id} index={index}>
+            <ProductRow
+              product={alternative}
+              onPress={() => openProduct(alternative, { logDate })}
+            />
+          </FadeInView>
         ))}
       </RowGroup>
     </>

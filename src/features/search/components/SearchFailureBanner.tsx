@@ -27,7 +27,7 @@ export function SearchFailureBanner({
     <NoticeBanner
       icon={isOffline || failure === 'unreachable' ? WifiOff : CloudAlert}
       message={failureMessages[failure]}
-      actionLabel="Retry"
+      actionLabel="Try again"
       onPress={isOffline ? undefined : onRetry}
     />
   );

@@ -5,6 +5,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { ActivityIndicator, FlatList, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { EmptyState } from '../../../components/EmptyState';
+import { FadeInView } from '../../../components/FadeInView';
 import { RowSeparator } from '../../../components/RowGroup';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { useBottomInset } from '../../../components/tabBarGeometry';
@@ -22,14 +23,21 @@ interface SearchResultsProps {
   query: string;
   filter: CategoryFilter;
   onOpen(product: Product): void;
+  onClearFilter(): void;
   onAddManually(): void;
   onPhotographLabel(): void;
+}
+
+function formatNoMatchMessage(query: string): string {
+  const advice = query.includes(' ') ? 'Try fewer words, or add' : 'Add';
+  return `We couldn’t find “${query}”. ${advice} it with its ingredients and we’ll score it.`;
 }
 
 export function SearchResults({
   query,
   filter,
   onOpen,
+  onClearFilter,
   onAddManually,
   onPhotographLabel,
 }: SearchResultsProps): ReactElement {
@@ -43,6 +51,14 @@ export function SearchResults({
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [matchedQuery, filter]);
+
+  if (search.isLoading) {
+    return (
+      <View style={styles.content}>
+        <SkeletonRows label="Searching" rowCount={6} />
+      </View>
+    );
+  }
 
   const header = (
     <View style={(failure || search.isCorrected) && styles.header}>
@@ -64,16 +80,14 @@ export function SearchResults({
     </View>
   );
 
-  const emptyContent = search.isLoading ? (
-    <SkeletonRows label="Searching" rowCount={6} />
-  ) : (
+  const emptyContent = (
     <EmptyState
       icon={SearchX}
       title={failure ? 'Not saved on this phone' : 'No match yet'}
       message={
         failure
           ? 'You can still add it yourself and get a score straight away.'
-          : `We couldn’t find “${matchedQuery}”. Add it with its ingredients and we’ll score it.`
+          : formatNoMatchMessage(matchedQuery)
       }
     >
       <ActionButton
@@ -87,6 +101,14 @@ export function SearchResults({
           icon={ScanLine}
           variant="secondary"
           onPress={onPhotographLabel}
+        />
+      )}
+      {filter !== 'all' && (
+        <ActionButton
+          label="Search all categories"
+          variant="plain"
+          isCompact
+          onPress={onClearFilter}
         />
       )}
     </EmptyState>
@@ -108,44 +130,48 @@ export function SearchResults({
     />
   );
 
+  // The list fades in as a whole, so that later keystrokes do not flicker.
   return (
-    <FlatList
-      ref={listRef}
-      data={products}
-      keyExtractor={product => product.id}
-      renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.row,
-            index === 0 && styles.firstRow,
-            index === products.length - 1 && styles.lastRow,
-          ]}
-        >
-          {index > 0 && <RowSeparator />}
-          <SearchResultRow
-            product={item}
-            query={matchedQuery}
-            onOpen={onOpen}
-          />
-        </View>
-      )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyContent}
-      ListFooterComponent={products.length > 0 ? footer : null}
-      onEndReached={search.loadNextPage}
-      onEndReachedThreshold={0.5}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
-      contentContainerStyle={[
-        styles.content,
-        { paddingBottom: bottomInset + spacing.lg },
-      ]}
-    />
+    <FadeInView style={styles.list}>
+      <FlatList
+        ref={listRef}
+        data={products}
+        keyExtractor={product => product.id}
+        renderItem={({ item, index }) => (
+          <View
+            style={[
+              styles.row,
+              index === 0 && styles.firstRow,
+              index === products.length - 1 && styles.lastRow,
+            ]}
+          >
+            {index > 0 && <RowSeparator />}
+            <SearchResultRow
+              product={item}
+              query={matchedQuery}
+              onOpen={onOpen}
+            />
+          </View>
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyContent}
+        ListFooterComponent={products.length > 0 ? footer : null}
+        onEndReached={search.loadNextPage}
+        onEndReachedThreshold={0.5}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: bottomInset + spacing.lg },
+        ]}
+      />
+    </FadeInView>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  list: { flex: 1 },
   content: { paddingHorizontal: spacing.lg },
   header: { gap: spacing.sm, marginBottom: spacing.sm },
   correction: { paddingHorizontal: spacing.xs },

@@ -68,6 +68,17 @@ test('sends one request after typing pauses for 300 ms', async () => {
   expect(getParameters('q')).toEqual(['oats']);
 });
 
+test('searches all categories from an empty filtered result', async () => {
+  const { getParameters } = await renderSearch(() => createPage([]));
+  await fireEvent.press(screen.getByRole('radio', { name: 'Skincare' }));
+  await typeQuery('oats');
+
+  await pressButton('Search all categories');
+  await advanceTime(400);
+
+  expect(getParameters('category')).toEqual(['skincare', null]);
+});
+
 test('refuses a query over the length limit without a request', async () => {
   const { getParameters } = await renderSearch(() => createPage([]));
 

@@ -116,7 +116,11 @@ export function SearchScreen({ route }: SearchScreenProps): ReactElement {
         />
       </View>
       {hasQuery ? (
-        <SearchResults query={query} {...sharedProps} />
+        <SearchResults
+          query={query}
+          onClearFilter={() => setFilter('all')}
+          {...sharedProps}
+        />
       ) : (
         <SearchStart onSelectQuery={setText} {...sharedProps} />
       )}
