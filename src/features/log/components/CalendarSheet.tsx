@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { IconButton } from '../../../components/IconButton';
 import { ModalSheet } from '../../../components/ModalSheet';
-import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
 import {
   addLocalMonths,
@@ -17,7 +16,7 @@ import {
 import { formatDate } from '../../../domain/diary/dateLabels';
 import { spacing } from '../../../theme/dimensions';
 import type { Tone } from '../../../theme/palette';
-import { DayButton, type DaySelectionProps } from './DayButton';
+import { DayButton, type DaySelectionProps, weekRowStyle } from './DayButton';
 import { DayDot } from './DayDot';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
@@ -52,8 +51,8 @@ export function CalendarSheet({
       title={formatDate(`${month}-01`, 'MMMM yyyy')}
       onClose={onClose}
     >
-      <SurfaceCard role="radiogroup" aria-label="Month" style={styles.card}>
-        <View aria-hidden style={[styles.week, styles.weekdays]}>
+      <View role="radiogroup" aria-label="Month">
+        <View aria-hidden style={[weekRowStyle, styles.weekdays]}>
           {WEEKDAY_INITIALS.map((initial, index) => (
             <ThemedText
               key={index}
@@ -68,7 +67,7 @@ export function CalendarSheet({
           ))}
         </View>
         {listMonthWeeks(month).map((week, weekIndex) => (
-          <View key={weekIndex} style={styles.week}>
+          <View key={weekIndex} style={weekRowStyle}>
             {week.map((date, dayIndex) =>
               date ? (
                 <DayButton key={date} date={date} {...selectionProps} />
@@ -78,7 +77,7 @@ export function CalendarSheet({
             )}
           </View>
         ))}
-      </SurfaceCard>
+      </View>
       <View aria-hidden style={styles.legend}>
         {legendItems.map(({ tone, label }) => (
           <View key={tone} style={styles.legendItem}>
@@ -130,8 +129,6 @@ export function CalendarSheet({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.xs },
-  week: { flexDirection: 'row' },
   weekdays: { paddingVertical: spacing.sm },
   cell: { flex: 1 },
   legend: {

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
 import { ThemedText } from '../../../components/ThemedText';
 import { TouchTarget } from '../../../components/TouchTarget';
+import { WEEK_LENGTH } from '../../../domain/diary/calendar';
 import { formatDate } from '../../../domain/diary/dateLabels';
 import type { DiaryDay } from '../../../domain/diary/diary';
 import type { LocalDate } from '../../../domain/diary/localDate';
@@ -11,6 +13,14 @@ import { radii, sizes, spacing } from '../../../theme/dimensions';
 import { useDiaryDay } from '../hooks/useDiaryDay';
 import { getSeverityTone } from '../../../components/severityAppearance';
 import { DayDot } from './DayDot';
+
+/** A row of seven days. On a 320-point screen it extends into the gutter. */
+export const weekRowStyle: ViewStyle = {
+  flexDirection: 'row',
+  alignSelf: 'center',
+  width: '100%',
+  minWidth: WEEK_LENGTH * sizes.touchTarget,
+};
 
 export interface DaySelectionProps {
   selectedDate: LocalDate;

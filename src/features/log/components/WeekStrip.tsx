@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { listWeekDates, WEEK_LENGTH } from '../../../domain/diary/calendar';
 import { addLocalDays } from '../../../domain/diary/localDate';
-import { DayButton, type DaySelectionProps } from './DayButton';
+import { DayButton, type DaySelectionProps, weekRowStyle } from './DayButton';
 
 const ACTIVATION_DISTANCE = 16;
 const SWIPE_DISTANCE = 48;
@@ -27,7 +27,7 @@ export function WeekStrip(props: DaySelectionProps): ReactElement {
         role="radiogroup"
         aria-label="Week"
         collapsable={false}
-        style={styles.strip}
+        style={weekRowStyle}
       >
         {listWeekDates(selectedDate, today).map(date => (
           <DayButton key={date} date={date} hasWeekday {...props} />
@@ -36,5 +36,3 @@ export function WeekStrip(props: DaySelectionProps): ReactElement {
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({ strip: { flexDirection: 'row' } });
