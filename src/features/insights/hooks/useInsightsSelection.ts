@@ -43,15 +43,11 @@ export function useInsightsSelection({
     navigation.setParams({ triggerKey: undefined });
   }, [getAnalysis, isFocused, navigation, triggerKey]);
 
-  // A sheet is a window of its own, which would cover the next screen.
-  useEffect(
-    () => navigation.addListener('blur', () => selectSuspect(null)),
-    [navigation],
-  );
-
   const analysis = getAnalysis(dayCount);
-  const selectedSuspect = analysis.suspects.find(({ keys }) =>
-    keys.some(key => key === factorKey),
-  );
+  // A sheet is a window of its own, which would cover the next screen. The
+  // selection stays, so the sheet reopens when the user comes back.
+  const selectedSuspect = isFocused
+    ? analysis.suspects.find(({ keys }) => keys.some(key => key === factorKey))
+    : undefined;
   return { analysis, selectedSuspect, selectRange, selectSuspect };
 }

@@ -74,6 +74,16 @@ test('closes the sheet when one of its products is opened', async () => {
   ).toBeNull();
 });
 
+test('reopens the sheet on return from one of its products', async () => {
+  await openInsights('diary');
+  await pressButton(/^IGF-1/);
+  await pressButton(/^Mocha Whey Shake/);
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Where it came from')).toBeOnTheScreen();
+});
+
 test('says that an ingredient used every day cannot be compared', async () => {
   await openInsights('no-suspects');
 

@@ -34,8 +34,12 @@ export function InsightsScreen(
   const { analysis, selectedSuspect, selectRange, selectSuspect } =
     useInsightsSelection(props);
   const { dayCount, range, suspects, routineFactors } = analysis;
-  const openDay = (date: LocalDate) => navigation.navigate('Log', { date });
   const offlineBanner = !isOnline && <DiaryOfflineBanner />;
+
+  function openDay(date: LocalDate): void {
+    selectSuspect(null);
+    navigation.navigate('Log', { date });
+  }
 
   if (analysis.missingCheckCount > 0) {
     return (
