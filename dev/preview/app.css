@@ -52,6 +52,7 @@ div:has(> input[role='switch']) > div:nth-child(1) {
 div:has(> input[role='switch']) > div:nth-child(2) {
   width: 26px !important;
   height: 26px !important;
+  margin-top: 2px !important;
   margin-left: 2px !important;
   background: #fff !important;
   box-shadow: none !important;

@@ -7,6 +7,7 @@ interface Fiber {
 
 // Enough levels to get from a DOM element to its Text or TextInput component.
 const MAX_FIBER_DEPTH = 6;
+const NESTED_TEXT_SELECTOR = '[data-scaled] :is(span, a)';
 
 /** react-native-web drops this prop, so it is read from the React tree. */
 function findMaxMultiplier(element: HTMLElement): number {
@@ -32,6 +33,12 @@ function scaleText(fontScale: number): void {
     element.dataset.scaled = 'true';
     element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
     element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+  }
+  for (const element of document.querySelectorAll<HTMLElement>(
+    NESTED_TEXT_SELECTOR,
+  )) {
+    element.style.fontSize = 'inherit';
+    element.style.lineHeight = 'inherit';
   }
 }
 
