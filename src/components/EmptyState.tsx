@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, spacing } from '../theme/dimensions';
+import { useLayoutConstraints } from '../theme/useLayoutConstraints';
 import { useTheme } from '../theme/useTheme';
 import { SurfaceCard } from './SurfaceCard';
 import { ThemedText } from './ThemedText';
@@ -23,13 +24,16 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isShort } = useLayoutConstraints();
   return (
-    <SurfaceCard style={styles.card}>
-      <View style={styles.circle} aria-hidden>
-        <View style={styles.tile}>
-          <Icon size={32} color={colors.accent} />
+    <SurfaceCard style={[styles.card, isShort && styles.shortCard]}>
+      {!isShort && (
+        <View style={styles.circle} aria-hidden>
+          <View style={styles.tile}>
+            <Icon size={32} color={colors.accent} />
+          </View>
         </View>
-      </View>
+      )}
       <ThemedText role="heading" variant="heading" isCentered>
         {title}
       </ThemedText>
@@ -43,6 +47,7 @@ export function EmptyState({
 
 const useStyles = createThemedStyles(colors => ({
   card: { padding: spacing.xl, paddingTop: spacing.xxl, gap: spacing.sm },
+  shortCard: { padding: spacing.lg, paddingTop: spacing.xl },
   circle: {
     width: 108,
     height: 108,

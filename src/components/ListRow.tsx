@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/dimensions';
+import { useLayoutConstraints } from '../theme/useLayoutConstraints';
 import { ThemedText } from './ThemedText';
 import { TouchTarget } from './TouchTarget';
 
@@ -15,6 +16,8 @@ export interface ListRowProps extends Pick<
   /** Shown beside the title, or under it when the title is long. */
   tag?: ReactNode;
   leading?: ReactNode;
+  /** Like `leading`, but hidden when the text needs its width. */
+  decoration?: ReactNode;
   trailing?: ReactNode;
   /** Read after the title and subtitle, for what `tag` and `trailing` show. */
   accessibilityDetail?: string;
@@ -27,14 +30,17 @@ export function ListRow({
   subtitle,
   tag,
   leading,
+  decoration,
   trailing,
   accessibilityDetail,
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const { isCompact } = useLayoutConstraints();
   const content = (
     <>
       {leading}
+      {!isCompact && decoration}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <View style={styles.title}>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../theme/dimensions';
 import { type Tone, toneColorNames } from '../theme/palette';
+import { useLayoutConstraints } from '../theme/useLayoutConstraints';
 import { useTheme } from '../theme/useTheme';
 import { ThemedText } from './ThemedText';
 import { TouchTarget } from './TouchTarget';
@@ -27,18 +28,31 @@ export function NoticeBanner({
   const { colors } = useTheme();
   const { text, tint } = toneColorNames[tone];
   const bannerStyle = [styles.banner, { backgroundColor: colors[tint] }];
+  const { isCompact } = useLayoutConstraints();
   const content = (
     <>
       <Icon size={18} color={colors[text]} />
-      <ThemedText
-        variant="secondary"
-        weight="medium"
-        color={text}
-        maxFontSizeMultiplier={1.5}
-        style={styles.message}
-      >
-        {message}
-      </ThemedText>
+      <View style={[styles.texts, !isCompact && styles.inlineTexts]}>
+        <ThemedText
+          variant="secondary"
+          weight="medium"
+          color={text}
+          maxFontSizeMultiplier={1.5}
+          style={!isCompact && styles.inlineMessage}
+        >
+          {message}
+        </ThemedText>
+        {onPress && actionLabel ? (
+          <ThemedText
+            variant="secondary"
+            weight="semibold"
+            color="accent"
+            maxFontSizeMultiplier={1.5}
+          >
+            {actionLabel}
+          </ThemedText>
+        ) : null}
+      </View>
     </>
   );
   if (!onPress) {
@@ -55,18 +69,7 @@ export function NoticeBanner({
       style={[bannerStyle, styles.pressable]}
     >
       {content}
-      {actionLabel ? (
-        <ThemedText
-          variant="secondary"
-          weight="semibold"
-          color="accent"
-          maxFontSizeMultiplier={1.5}
-        >
-          {actionLabel}
-        </ThemedText>
-      ) : (
-        <ChevronRight size={16} color={colors[text]} />
-      )}
+      {!actionLabel && <ChevronRight size={16} color={colors[text]} />}
     </TouchTarget>
   );
 }
@@ -82,5 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   pressable: { minHeight: sizes.touchTarget },
-  message: { flex: 1 },
+  texts: { flex: 1, rowGap: spacing.xxs, columnGap: 10 },
+  inlineTexts: { flexDirection: 'row', alignItems: 'center' },
+  inlineMessage: { flex: 1 },
 });

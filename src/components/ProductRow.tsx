@@ -42,7 +42,7 @@ export function ProductRow({
     <ListRow
       title={product.name}
       subtitle={formatProductSubtitle(product)}
-      leading={
+      decoration={
         <IconTile icon={productCategoryAppearances[product.category].icon} />
       }
       trailing={<ScoreChip score={score} hasStrongClogger={hasStrongClogger} />}

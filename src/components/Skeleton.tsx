@@ -15,7 +15,10 @@ interface SkeletonBlockProps {
   height: number;
 }
 
-function SkeletonBlock({ width, height }: SkeletonBlockProps): ReactElement {
+export function SkeletonBlock({
+  width,
+  height,
+}: SkeletonBlockProps): ReactElement {
   const styles = useStyles();
   const opacity = useSharedValue(0.5);
   useEffect(() => {

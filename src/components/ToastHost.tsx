@@ -24,6 +24,10 @@ interface ToastAction {
   onPress(): void;
 }
 
+/**
+ * Leaving a screen or opening a sheet hides the toast, so an action that
+ * navigates calls this after navigating.
+ */
 export function showToast(message: string, action?: ToastAction): void {
   Toast.show({
     type: 'notice',
@@ -32,6 +36,10 @@ export function showToast(message: string, action?: ToastAction): void {
     visibilityTime: action ? 6000 : 3500,
   });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 function ToastBody({

@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useEffect } from 'react';
+import { hideToast } from '../components/ToastHost';
 import { InsightsScreen } from '../features/insights/screens/InsightsScreen';
 import { LogScreen } from '../features/log/screens/LogScreen';
 import { ScanScreen } from '../features/scan/screens/ScanScreen';
@@ -52,6 +53,7 @@ export function MainTabs({
     <Tabs.Navigator
       tabBar={renderTabBar}
       screenLayout={renderGatedScreen}
+      screenListeners={{ tabPress: hideToast }}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Scan" component={ScanScreen} />

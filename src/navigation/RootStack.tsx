@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { hideToast } from '../components/ToastHost';
 import { EditLogEntryScreen } from '../features/log/screens/EditLogEntryScreen';
 import { PaywallScreen } from '../features/paywall/screens/PaywallScreen';
 import { AddProductScreen } from '../features/product/screens/AddProductScreen';
@@ -18,11 +19,19 @@ import type { RootStackParams } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
+// Closing a sheet keeps the toast, which refers to the screen below it.
+function getScreenListeners({ route }: { route: { name: string } }) {
+  return route.name === 'EditLogEntry'
+    ? {}
+    : { blur: hideToast, beforeRemove: hideToast };
+}
+
 export function RootStack(): ReactElement {
   const { hasSubscribed } = useSubscription();
   return (
     <Stack.Navigator
       screenLayout={renderGatedScreen}
+      screenListeners={getScreenListeners}
       screenOptions={{ headerShown: false }}
     >
       {hasSubscribed ? (

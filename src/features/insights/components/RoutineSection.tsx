@@ -23,7 +23,7 @@ export function RoutineSection({
             key={factor.key}
             title={getFactorTitle(factor)}
             subtitle={`Used ${isDaily ? 'every day' : 'most days'}, can’t compare yet`}
-            leading={<IconTile icon={getFactorIcon(factor)} />}
+            decoration={<IconTile icon={getFactorIcon(factor)} />}
           />
         ))}
       />

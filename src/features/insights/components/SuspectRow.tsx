@@ -40,7 +40,7 @@ export function SuspectRow({
         (companions.length > 0 ? `\n${formatCompanions(suspect)}` : '')
       }
       tag={<TagLabel {...mark} />}
-      leading={<IconTile icon={getFactorIcon(factor)} tone={mark.tone} />}
+      decoration={<IconTile icon={getFactorIcon(factor)} tone={mark.tone} />}
       trailing={
         <LiftValue lift={lift} caption="lift" isSignificant={isSignificant} />
       }

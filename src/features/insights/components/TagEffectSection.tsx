@@ -39,7 +39,7 @@ export function TagEffectSection({
           <ListRow
             title="Stress, sleep and your cycle"
             subtitle={`Add a tag to ${MIN_GROUP_CHECK_COUNT} Skin Checks, or note your cycle day, to see how your skin differs on those days.`}
-            leading={<IconTile icon={Tag} tone="accent" />}
+            decoration={<IconTile icon={Tag} tone="accent" />}
           />
         </RowGroup>
       ) : (
@@ -51,7 +51,7 @@ export function TagEffectSection({
                 key={label}
                 title={label}
                 subtitle={`${inside.meanSeverity.toFixed(1)} on ${inside.count} days, ${outside.meanSeverity.toFixed(1)} otherwise`}
-                leading={<IconTile icon={TAG_ICONS.get(label) ?? Tag} />}
+                decoration={<IconTile icon={TAG_ICONS.get(label) ?? Tag} />}
                 trailing={<LiftValue lift={lift} caption="severity" />}
               />
             ))}

@@ -127,7 +127,7 @@ export function AddEntrySheet({
           <ListRow
             title="Nothing here yet"
             subtitle="Search or scan a product once, and next time it’s one tap away."
-            leading={<IconTile icon={History} />}
+            decoration={<IconTile icon={History} />}
           />
         )}
       </RowGroup>

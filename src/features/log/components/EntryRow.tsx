@@ -102,7 +102,7 @@ export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
       <ListRow
         title={product?.name ?? 'Unknown product'}
         subtitle={formatEntryDetail(entry)}
-        leading={
+        decoration={
           <IconTile
             icon={productCategoryAppearances[recipe?.category ?? 'food'].icon}
           />

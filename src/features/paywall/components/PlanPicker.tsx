@@ -7,7 +7,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { ListRow } from '../../../components/ListRow';
 import { IconTile } from '../../../components/IconTile';
 import { NoticeBanner } from '../../../components/NoticeBanner';
-import { SkeletonRows } from '../../../components/Skeleton';
+import { SkeletonBlock, SkeletonRows } from '../../../components/Skeleton';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
 import {
@@ -17,7 +17,7 @@ import {
 import { useServices } from '../../../hooks/useServices';
 import { BillingError } from '../../../platform/billing';
 import { saveEntitlement } from '../../../services/entitlementSync';
-import { spacing } from '../../../theme/dimensions';
+import { sizes, spacing } from '../../../theme/dimensions';
 import { formatPlanTerms } from '../formatPlan';
 import { PlanOption } from './PlanOption';
 
@@ -52,7 +52,13 @@ export function PlanPicker(): ReactElement {
   });
 
   if (plansQuery.isPending) {
-    return <SkeletonRows label="Loading plans" rowCount={2} />;
+    return (
+      <View style={styles.picker}>
+        <SkeletonRows label="Loading plans" rowCount={2} />
+        <SkeletonBlock width="100%" height={sizes.button} />
+        <SkeletonBlock width="100%" height={spacing.lg} />
+      </View>
+    );
   }
 
   const plans = PLAN_ORDER.flatMap(
@@ -66,7 +72,7 @@ export function PlanPicker(): ReactElement {
           <ListRow
             title="The store isn’t available"
             subtitle="We couldn’t load the plans. Check your connection and try again."
-            leading={<IconTile icon={CloudAlert} />}
+            decoration={<IconTile icon={CloudAlert} />}
           />
         </SurfaceCard>
         <ActionButton

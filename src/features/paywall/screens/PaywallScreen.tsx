@@ -17,6 +17,7 @@ import { useRestorePurchases } from '../../../hooks/useRestorePurchases';
 import { useSubscription } from '../../../hooks/useSubscription';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { sizes, spacing } from '../../../theme/dimensions';
+import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 import { useTheme } from '../../../theme/useTheme';
 import { PaywallHero } from '../components/PaywallHero';
 import { PlanPicker } from '../components/PlanPicker';
@@ -35,6 +36,7 @@ export function PaywallScreen(): ReactElement {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { height, fontScale } = useWindowDimensions();
+  const { isShort } = useLayoutConstraints();
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const { hasSubscribed } = useSubscription();
@@ -87,14 +89,21 @@ export function PaywallScreen(): ReactElement {
             </ThemedText>
           )}
         </View>
-        <View style={styles.valuePoints}>
-          {valuePoints.map(({ icon, text }) => (
-            <View key={text} style={styles.valuePoint}>
-              <IconTile icon={icon} tone="accent" isSmall />
-              <ThemedText style={styles.valueText}>{text}</ThemedText>
-            </View>
-          ))}
-        </View>
+        {!(hasSubscribed && isShort) && (
+          <View style={[styles.valuePoints, !isShort && styles.inset]}>
+            {valuePoints.map(({ icon, text }) => (
+              <View key={text} style={styles.valuePoint}>
+                <IconTile icon={icon} tone="accent" isSmall />
+                <ThemedText
+                  variant={isShort ? 'secondary' : 'body'}
+                  style={styles.valueText}
+                >
+                  {text}
+                </ThemedText>
+              </View>
+            ))}
+          </View>
+        )}
         <View>
           <PlanPicker />
           <View style={styles.links}>
@@ -136,7 +145,8 @@ const useStyles = createThemedStyles(colors => ({
   backButton: { position: 'absolute', left: 0 },
   introduction: { gap: spacing.sm },
   headline: { fontSize: 28, lineHeight: 33 },
-  valuePoints: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  valuePoints: { gap: spacing.sm },
+  inset: { paddingHorizontal: spacing.md },
   valuePoint: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   valueText: { flex: 1 },
   links: {

@@ -14,7 +14,7 @@ import {
   formatOrdinal,
   getPointsTone,
 } from '../flagPresentation';
-import { useLayoutConstraints } from '../hooks/useLayoutConstraints';
+import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 import { DeductionText } from './DeductionText';
 import { RatingMeter } from './LevelMeter';
 

@@ -8,7 +8,7 @@ import { radii, spacing } from '../../../theme/dimensions';
 import { toneColorNames } from '../../../theme/palette';
 import { useTheme } from '../../../theme/useTheme';
 import { formatDeduction } from '../flagPresentation';
-import { useLayoutConstraints } from '../hooks/useLayoutConstraints';
+import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 
 /** A null score is an unrated one. */
 interface DraftScoreCardProps {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { FadeInView } from '../../../components/FadeInView';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -8,13 +8,10 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { TagLabel } from '../../../components/TagLabel';
 import { formatCount } from '../../../domain/formatCount';
 import type { Flag } from '../../../domain/scoring/types';
-import { durationsMs } from '../../../theme/dimensions';
 import { getPointsTone } from '../flagPresentation';
-import { useLayoutConstraints } from '../hooks/useLayoutConstraints';
 import { DeductionText } from './DeductionText';
 
 const MAX_VISIBLE_FLAG_COUNT = 5;
-const ROW_DELAY_MS = 35;
 
 interface FlagListProps {
   /** In descending order of points. */
@@ -23,7 +20,6 @@ interface FlagListProps {
 }
 
 export function FlagList({ flags, onSelect }: FlagListProps): ReactElement {
-  const { isCompact } = useLayoutConstraints();
   const visibleFlags = flags.slice(0, MAX_VISIBLE_FLAG_COUNT);
   const totalText = formatCount(flags.length, 'flag');
   return (
@@ -40,26 +36,19 @@ export function FlagList({ flags, onSelect }: FlagListProps): ReactElement {
         {visibleFlags.map((flag, index) => {
           const { icon, tagLabel } = flagCategoryAppearances[flag.category];
           return (
-            <Animated.View
-              key={flag.key}
-              entering={FadeIn.duration(durationsMs.fade).delay(
-                index * ROW_DELAY_MS,
-              )}
-            >
+            <FadeInView key={flag.key} index={index}>
               <ListRow
                 title={flag.ingredient}
                 subtitle={flag.reason}
                 tag={<TagLabel label={tagLabel} />}
-                leading={
-                  !isCompact && (
-                    <IconTile icon={icon} tone={getPointsTone(flag.points)} />
-                  )
+                decoration={
+                  <IconTile icon={icon} tone={getPointsTone(flag.points)} />
                 }
                 trailing={<DeductionText points={flag.points} />}
                 accessibilityDetail={`${tagLabel}, minus ${formatCount(flag.points, 'point')}`}
                 onPress={() => onSelect(flag)}
               />
-            </Animated.View>
+            </FadeInView>
           );
         })}
       </RowGroup>

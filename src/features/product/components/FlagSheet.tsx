@@ -119,7 +119,7 @@ export function FlagSheet({ flag, onClose }: FlagSheetProps): ReactElement {
         <ListRow
           title={category.label}
           subtitle={flag.reason}
-          leading={<IconTile icon={category.icon} tone={tone} />}
+          decoration={<IconTile icon={category.icon} tone={tone} />}
           trailing={<DeductionText points={flag.points} />}
         />
       </SurfaceCard>

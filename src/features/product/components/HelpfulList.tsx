@@ -20,7 +20,7 @@ export function HelpfulList({
             key={key}
             title={name}
             subtitle={benefit}
-            leading={<IconTile icon={Sparkles} tone="friendly" />}
+            decoration={<IconTile icon={Sparkles} tone="friendly" />}
           />
         ))}
       </RowGroup>

@@ -7,7 +7,7 @@ import { IconTile } from '../../../components/IconTile';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
 import { spacing } from '../../../theme/dimensions';
-import { useLayoutConstraints } from '../hooks/useLayoutConstraints';
+import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 
 interface PhotographPromptProps {
   /** A scanned barcode that the catalogue does not have. */

@@ -18,7 +18,7 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../../../theme/dimensions';
 import { toneColorNames } from '../../../theme/palette';
 import { useTheme } from '../../../theme/useTheme';
-import { useLayoutConstraints } from '../hooks/useLayoutConstraints';
+import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 
 const MAX_HEADING_NAME_LENGTH = 32;
 

@@ -10,10 +10,10 @@ import { formatDayPhrase } from '../../../domain/diary/dateLabels';
 import type { LocalDate } from '../../../domain/diary/localDate';
 import type { Product } from '../../../domain/products/product';
 import { scoreProduct } from '../../../domain/products/scoreProduct';
-import { useLogProduct } from '../../../hooks/useLogProduct';
 import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme/dimensions';
-import { useLayoutConstraints } from '../hooks/useLayoutConstraints';
+import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
+import { useLogProduct } from '../hooks/useLogProduct';
 
 interface ResultActionsProps {
   product: Product;
@@ -30,16 +30,6 @@ export function ResultActions({
   const today = useToday();
   const params = { productId: product.id };
   const isUnrated = scoreProduct(product).band === 'unrated';
-
-  function saveLogEntry(): void {
-    if (logProduct(product, logDate) && logDate) {
-      navigation.navigate(
-        'Tabs',
-        { screen: 'Log', params: { date: logDate } },
-        { pop: true },
-      );
-    }
-  }
 
   return (
     <>
@@ -65,7 +55,7 @@ export function ResultActions({
         label="Log it"
         variant={isUnrated ? 'secondary' : 'primary'}
         icon={Plus}
-        onPress={saveLogEntry}
+        onPress={() => logProduct(product, logDate)}
       />
       {logDate && (
         <ThemedText

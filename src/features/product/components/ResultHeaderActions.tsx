@@ -8,6 +8,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { IconButton } from '../../../components/IconButton';
 import type { Product } from '../../../domain/products/product';
 import { radii, spacing } from '../../../theme/dimensions';
+import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 import { useDeleteProduct } from '../hooks/useDeleteProduct';
 
 export function ResultHeaderActions({
@@ -17,6 +18,7 @@ export function ResultHeaderActions({
 }): ReactElement {
   const navigation = useNavigation();
   const deleteProduct = useDeleteProduct(product);
+  const { isLargeText } = useLayoutConstraints();
   if (product.source === 'catalogue') {
     return (
       <IconButton
@@ -26,20 +28,25 @@ export function ResultHeaderActions({
       />
     );
   }
+  const photoProps = {
+    label: 'Add another photo',
+    icon: Camera,
+    onPress: () =>
+      navigation.navigate('Capture', { appendToProductId: product.id }),
+  };
+  const photoButton = isLargeText ? (
+    <IconButton {...photoProps} />
+  ) : (
+    <ActionButton
+      {...photoProps}
+      variant="secondary"
+      isCompact
+      style={styles.photoButton}
+    />
+  );
   return (
     <>
-      {product.source === 'label' && (
-        <ActionButton
-          label="Add another photo"
-          variant="secondary"
-          icon={Camera}
-          isCompact
-          onPress={() =>
-            navigation.navigate('Capture', { appendToProductId: product.id })
-          }
-          style={styles.photoButton}
-        />
-      )}
+      {product.source === 'label' && photoButton}
       <IconButton
         icon={Trash}
         label="Delete product"

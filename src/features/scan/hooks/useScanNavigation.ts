@@ -66,8 +66,9 @@ export function useScanNavigation(): ScanNavigation {
     const targetProduct =
       appendToProductId && stores.products.records.get(appendToProductId);
     if (targetProduct) {
-      showToast(appendLabelPhoto(stores, targetProduct, ingredients));
+      const message = appendLabelPhoto(stores, targetProduct, ingredients);
       navigation.goBack();
+      showToast(message);
       return;
     }
     const product = createLabelProduct(stores, ingredients, details);

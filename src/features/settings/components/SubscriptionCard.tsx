@@ -12,11 +12,13 @@ import { useSubscription } from '../../../hooks/useSubscription';
 import { useToday } from '../../../hooks/useToday';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, spacing } from '../../../theme/dimensions';
+import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 import { useTheme } from '../../../theme/useTheme';
 
 export function SubscriptionCard(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isCompact } = useLayoutConstraints();
   const navigation = useNavigation();
   const { systemLinks } = useServices().platform;
   const { entitlement, hasAccess } = useSubscription();
@@ -30,14 +32,10 @@ export function SubscriptionCard(): ReactElement {
         <BrandMark size={26} color={colors.onAccent} />
       </View>
       <View style={styles.texts}>
-        <ThemedText weight="semibold" maxFontSizeMultiplier={1.5}>
+        <ThemedText weight="semibold">
           {hasAccess ? planName : 'Not subscribed'}
         </ThemedText>
-        <ThemedText
-          variant="secondary"
-          color="mutedText"
-          maxFontSizeMultiplier={1.5}
-        >
+        <ThemedText variant="secondary" color="mutedText">
           {formatEntitlementStatus(entitlement, new Date())}
         </ThemedText>
       </View>
@@ -45,7 +43,7 @@ export function SubscriptionCard(): ReactElement {
         label={hasAccess ? 'Manage' : 'See plans'}
         variant="secondary"
         isCompact
-        style={styles.button}
+        style={[styles.button, isCompact && styles.fullWidthButton]}
         onPress={() =>
           hasAccess
             ? systemLinks
@@ -61,7 +59,12 @@ export function SubscriptionCard(): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   mark: {
     padding: 7,
     borderRadius: radii.tile,
@@ -69,4 +72,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   texts: { flex: 1 },
   button: { paddingHorizontal: 14 },
+  fullWidthButton: { width: '100%' },
 }));

@@ -1,23 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { showToast } from '../components/ToastHost';
-import { formatDayPhrase } from '../domain/diary/dateLabels';
-import { formatLocalDate, type LocalDate } from '../domain/diary/localDate';
+import { showToast } from '../../../components/ToastHost';
+import { formatDayPhrase } from '../../../domain/diary/dateLabels';
+import {
+  formatLocalDate,
+  type LocalDate,
+} from '../../../domain/diary/localDate';
 import {
   createLogTimestamp,
   getTimestampDate,
-} from '../domain/diary/timestamp';
-import type { Product } from '../domain/products/product';
-import { trySave } from '../services/trySave';
-import { useServices } from './useServices';
+} from '../../../domain/diary/timestamp';
+import type { Product } from '../../../domain/products/product';
+import { trySave } from '../../../services/trySave';
+import { useServices } from '../../../hooks/useServices';
 
 /**
- * Returns a function that logs `product` on `logDate` (today by default), shows
- * a toast that leads to the entry's sheet, and returns whether it saved.
+ * Returns a function that logs `product` and shows a toast that leads to the
+ * entry's sheet. With a `logDate`, it logs on that day and returns to the Log.
  */
 export function useLogProduct(): (
   product: Product,
   logDate?: LocalDate,
-) => boolean {
+) => void {
   const navigation = useNavigation();
   const { diary, products } = useServices().stores;
   return (product, logDate) =>
@@ -27,6 +30,13 @@ export function useLogProduct(): (
       products.recordView(product);
       const entry = diary.addEntry(product, createLogTimestamp(now, logDate));
       const date = getTimestampDate(entry.at);
+      if (logDate) {
+        navigation.navigate(
+          'Tabs',
+          { screen: 'Log', params: { date: logDate } },
+          { pop: true },
+        );
+      }
       showToast(`Logged for ${formatDayPhrase(date, formatLocalDate(now))}`, {
         label: 'Edit',
         onPress: () =>
