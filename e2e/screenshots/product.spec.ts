@@ -57,6 +57,9 @@ test('results without flags', async ({ app, page, takeScreenshot }) => {
   await app.launch();
   await app.openProduct('Apple');
   await takeScreenshot('product-result-no-flags');
+
+  await app.pressButton('Log it');
+  await takeScreenshot('product-result-logged');
 });
 
 test('score of zero', async ({ app, page, takeScreenshot }) => {

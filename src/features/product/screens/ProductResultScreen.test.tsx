@@ -88,6 +88,59 @@ describe('result', () => {
   });
 });
 
+describe('clear categories', () => {
+  test('omits a category that has a flag', async () => {
+    await renderProductResult({ catalogue: createCream('Aqua, Coconut Oil') });
+
+    expect(screen.getByText('Irritants')).toBeOnTheScreen();
+    expect(screen.queryByText('Comedogenic oils')).not.toBeOnTheScreen();
+  });
+
+  test('omits glycemic load without nutrition figures', async () => {
+    await renderProductResult({
+      catalogue: {
+        ingredientsText: 'Lentils',
+        glycemicLoad: null,
+        sugars_g: null,
+      },
+    });
+
+    expect(screen.getByText('IGF-1 / dairy')).toBeOnTheScreen();
+    expect(screen.queryByText('Glycemic load')).not.toBeOnTheScreen();
+  });
+
+  test('are hidden for an unrated product', async () => {
+    await renderProductResult({
+      catalogue: createCream('Aqua, Zorblex, Quuxium'),
+    });
+
+    expect(screen.queryByText('Checked, no concern')).not.toBeOnTheScreen();
+  });
+});
+
+describe('after logging', () => {
+  beforeEach(async () => {
+    await renderProductResult({ draft: {} });
+    await pressButton('Log it');
+    await screen.findByText('Logged for today');
+  });
+
+  test('opens the Log from the history row', async () => {
+    await pressButton('Last logged today');
+
+    expect(screen.getByRole('tab', { name: 'Log' })).toBeSelected();
+  });
+
+  test.each(['Back', 'Full breakdown', /Change name or category$/])(
+    'hides the toast when %s is pressed',
+    async buttonName => {
+      await pressButton(buttonName);
+
+      expect(screen.queryByText('Logged for today')).not.toBeOnTheScreen();
+    },
+  );
+});
+
 describe('flag sheet', () => {
   test('shows the label name and the points calculation', async () => {
     await renderProductResult({

@@ -7,9 +7,11 @@ import { scoreProduct } from '../../../domain/products/scoreProduct';
 import type { Flag } from '../../../domain/scoring/types';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { AlternativeList } from '../components/AlternativeList';
+import { ClearCategoryList } from '../components/ClearCategoryList';
 import { FlagList } from '../components/FlagList';
 import { FlagSheet } from '../components/FlagSheet';
 import { HelpfulList } from '../components/HelpfulList';
+import { LogHistoryRow } from '../components/LogHistoryRow';
 import { ProductDetailsSheet } from '../components/ProductDetailsSheet';
 import { ProductScoreCard } from '../components/ProductScoreCard';
 import { ResultActions } from '../components/ResultActions';
@@ -47,10 +49,12 @@ function ProductResult({ product, logDate }: ProductResultProps): ReactElement {
       {result.flags.length > 0 && (
         <FlagList flags={result.flags} onSelect={setSelectedFlag} />
       )}
+      <LogHistoryRow productId={product.id} />
       {result.helpful.length > 0 && (
         <HelpfulList ingredients={result.helpful} />
       )}
       <AlternativeList product={product} logDate={logDate} />
+      <ClearCategoryList product={product} />
       <SourceCredit product={product} />
       {selectedFlag && (
         <FlagSheet flag={selectedFlag} onClose={() => setSelectedFlag(null)} />
