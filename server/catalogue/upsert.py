@@ -17,8 +17,6 @@ from catalogue.records import ProductRecord, create_product_id, merge_records
 from catalogue.search.indexing import SearchColumns, create_search_columns, get_vocabulary
 
 BATCH_SIZE = 10_000
-# The number of written rows between two flushes of the search indexes.
-FLUSH_INTERVAL = 20_000
 WRITE_LOCK_ID = 7_001
 UNSTORED_FIELDS = {"source_key", "has_carbohydrate"}
 RECORD_COLUMNS = [
@@ -61,20 +59,16 @@ def upsert_products(records: Iterable[ProductRecord]) -> UpsertCounts:
     """
     counts = UpsertCounts()
     iterator = iter(records)
-    flushed_count = 0
-    with open_background_flusher() as start_flush:
+    with open_background_flusher() as flusher:
         while batch := list(islice(iterator, BATCH_SIZE)):
-            upsert_batch(batch, counts)
-            written_count = counts.added + counts.updated
-            if written_count - flushed_count >= FLUSH_INTERVAL:
-                start_flush()
-                flushed_count = written_count
+            flusher.count_written_rows(upsert_batch(batch, counts))
     flush_search_indexes()
     return counts
 
 
 @transaction.atomic
-def upsert_batch(batch: list[ProductRecord], counts: UpsertCounts) -> None:
+def upsert_batch(batch: list[ProductRecord], counts: UpsertCounts) -> int:
+    """Returns the number of written rows."""
     begin_write()
     product_ids = [create_product_id(record) for record in batch]
     stored_records = load_records(product_ids)
@@ -91,6 +85,7 @@ def upsert_batch(batch: list[ProductRecord], counts: UpsertCounts) -> None:
             counts.unchanged += 1
     replaced_ids = changed_records.keys() & stored_records.keys()
     replace_rows({key: stored_records[key] for key in replaced_ids}, changed_records)
+    return len(changed_records)
 
 
 @transaction.atomic
