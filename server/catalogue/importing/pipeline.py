@@ -8,9 +8,16 @@ from typing import TypeVar
 
 from catalogue.importing.conversion import create_record
 from catalogue.importing.dump import Dump, DumpError
-from catalogue.importing.formats import create_reader
+from catalogue.importing.formats import DumpReader, create_reader
+from catalogue.importing.parallel import map_in_processes
 from catalogue.importing.rows import DumpRow, InvalidRowError, SkipReason
-from catalogue.importing.staging import StagedRecord, StagingTable, open_temporary_database
+from catalogue.importing.staging import (
+    EncodedRow,
+    StagedRecord,
+    StagingTable,
+    encode_row,
+    open_temporary_database,
+)
 from catalogue.records import ProductRecord
 from catalogue.upsert import upsert_products
 
@@ -68,18 +75,32 @@ def stage_rows(
 ) -> Counter[SkipReason]:
     """Returns the number of skipped rows by reason."""
     report_progress(f"Reading {dump.name}")
-    reader = create_reader(dump)
     skipped: Counter[SkipReason] = Counter()
+    chunks = parse_chunks(create_reader(dump), skipped, report_progress)
+    for encoded_rows, chunk_skipped in map_in_processes(convert_chunk, chunks):
+        staging.add_rows(encoded_rows)
+        skipped.update(chunk_skipped)
+    return skipped
+
+
+def parse_chunks(
+    reader: DumpReader, skipped: Counter[SkipReason], report_progress: ProgressReporter
+) -> Iterator[list[DumpRow]]:
     row_count = 0
     while chunk := list(islice(reader.documents, CHUNK_SIZE)):
         documents = [document for document in chunk if document is not None]
         skipped += Counter({SkipReason.MALFORMED: len(chunk) - len(documents)})
-        rows = convert_valid_items(reader.parse_document, documents, skipped)
-        staging.add_records(convert_valid_items(create_staged_record, rows, skipped))
+        yield convert_valid_items(reader.parse_document, documents, skipped)
         row_count += len(chunk)
         if row_count % PROGRESS_INTERVAL == 0:
             report_progress(f"Reading: {row_count:,} rows")
-    return skipped
+
+
+def convert_chunk(rows: list[DumpRow]) -> tuple[list[EncodedRow], Counter[SkipReason]]:
+    """Runs in a worker process."""
+    skipped: Counter[SkipReason] = Counter()
+    records = convert_valid_items(create_staged_record, rows, skipped)
+    return [encode_row(*record) for record in records], skipped
 
 
 def create_staged_record(row: DumpRow) -> StagedRecord:

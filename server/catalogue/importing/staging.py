@@ -16,6 +16,9 @@ FIND_DUPLICATES_SQL = """
 """
 SELECT_VERSIONS_SQL = "SELECT rowid, record FROM staged WHERE key = ? ORDER BY modified_at, rowid"
 
+# The columns of the `staged` table.
+EncodedRow = tuple[str, float | None, bool, bytes]
+
 
 class StagedRecord(NamedTuple):
     record: ProductRecord
@@ -32,8 +35,7 @@ class StagingTable:
         self.database = database
         database.execute("CREATE TABLE staged (key, modified_at, is_discontinued, record)")
 
-    def add_records(self, records: list[StagedRecord]) -> None:
-        rows = [encode_row(record, is_discontinued) for record, is_discontinued in records]
+    def add_rows(self, rows: list[EncodedRow]) -> None:
         self.database.executemany("INSERT INTO staged VALUES (?, ?, ?, ?)", rows)
 
     def merge_duplicates(self) -> int:
@@ -66,9 +68,9 @@ class StagingTable:
             yield StagedRecord(decode_record(data), bool(is_discontinued))
 
 
-def encode_row(record: ProductRecord, is_discontinued: bool) -> tuple[object, ...]:
+def encode_row(record: ProductRecord, is_discontinued: bool) -> EncodedRow:
     key = record.barcode or f"{record.data_source}:{record.source_key}"
-    modified_at = record.source_modified_at and record.source_modified_at.timestamp()
+    modified_at = record.source_modified_at.timestamp() if record.source_modified_at else None
     return key, modified_at, is_discontinued, orjson.dumps(record)
 
 
