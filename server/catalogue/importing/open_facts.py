@@ -122,13 +122,16 @@ def get_tags(document: JsonObject, key: str) -> list[str]:
 
 def get_brand(document: JsonObject) -> str:
     """Returns the first brand. Recent CSV exports omit `brands` and may hold only a slug."""
-    if brands := get_tags(document, "brands"):
-        return LANGUAGE_PREFIX_PATTERN.sub("", brands[0])
-    if brands := get_tags(document, "brands_en") or get_tags(document, "brands_tags"):
-        brand = LANGUAGE_PREFIX_PATTERN.sub("", brands[0])
-        is_slug = " " not in brand and brand[1:].islower()
-        return capwords(re.sub(r"-s\b", "'s", brand).replace("-", " ")) if is_slug else brand
-    return ""
+    fields = ("brands", "brands_en", "brands_tags")
+    first_brand = next((tag for field in fields for tag in get_tags(document, field)), "")
+    brand = LANGUAGE_PREFIX_PATTERN.sub("", first_brand)
+    return format_slug(brand) if " " not in brand and brand[1:].islower() else brand
+
+
+def format_slug(slug: str) -> str:
+    """Turns "aunt-jo-s" into "Aunt Jo's" and "l-atelier" into "L'Atelier"."""
+    name = capwords(re.sub(r"-s\b", "'s", slug).replace("-", " "))
+    return re.sub(r"\b([LD]) (?=[AEIOU])", r"\1'", name)
 
 
 def get_nutrients(document: JsonObject) -> Nutrients:

@@ -57,10 +57,11 @@ def test_normalizes_name(import_csv, cell, expected_name):
     [
         ({"brands_en": "McRae Farms,Other"}, "McRae Farms"),
         ({"brands_tags": "xx:aunt-jo-s,xx:other"}, "Aunt Jo's"),
+        ({"brands": "l-atelier"}, "L'Atelier"),
         ({"brands": "unknown"}, None),
     ],
 )
-def test_reads_brand_without_brands_value(import_csv, columns, expected_brand):
+def test_reads_brand_without_a_display_name(import_csv, columns, expected_brand):
     import_csv(create_open_facts_row(**columns))
 
     assert Product.objects.get().brand == expected_brand
