@@ -61,7 +61,7 @@ const useStyles = createThemedStyles(colors => ({
   tile: {
     padding: 18,
     borderRadius: radii.card,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.raisedSurface,
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },
   actions: { marginTop: spacing.md, gap: spacing.sm },

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
@@ -14,6 +13,7 @@ import {
   useTheme,
 } from '../theme/useTheme';
 import { ActionButton } from './ActionButton';
+import { useTabBarOffset } from './tabBarGeometry';
 import { ThemedText } from './ThemedText';
 
 // Clears the tab bar and the two-row footer of Product Result.
@@ -84,7 +84,7 @@ const toastConfig: ToastConfig = {
 
 /** Shows toasts in the opposite theme, so that they contrast with the screen. */
 export function ToastHost(): ReactElement {
-  const bottomInset = useSafeAreaInsets().bottom;
+  const bottomInset = useTabBarOffset();
   const { isDark } = useTheme();
   return (
     <ThemeOverrideContext value={isDark ? lightTheme : darkTheme}>

@@ -19,10 +19,11 @@ function listCheckedCategories(product: Product): FlagCategory[] {
   if (product.category === 'skincare') {
     return ['comedogenic', 'irritant', 'hormonal'];
   }
+  // Hormonal is omitted: beside dairy, it would read as "no effect on hormones".
   // Without nutrition figures, a high glycemic load cannot be ruled out.
   return product.glycemicLoad === null && product.sugars_g === null
-    ? ['igf1', 'inflammatory', 'hormonal']
-    : ['igf1', 'glycemic', 'inflammatory', 'hormonal'];
+    ? ['igf1', 'inflammatory']
+    : ['igf1', 'glycemic', 'inflammatory'];
 }
 
 /** Lists the categories without a flag, for a rated product with few flags. */

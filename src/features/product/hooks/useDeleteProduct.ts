@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { showToast } from '../../../components/ToastHost';
+import { hideToast, showToast } from '../../../components/ToastHost';
 import type { Product } from '../../../domain/products/product';
 import { useServices } from '../../../hooks/useServices';
 import type { DialogRequest } from '../../../platform/dialogs';
@@ -32,6 +32,7 @@ export function useDeleteProduct(product: Product): () => Promise<void> {
   const { platform, stores } = useServices();
   const { diary, products } = stores;
   return async () => {
+    hideToast();
     const choice = await platform.dialogs.showDialog(
       diary.hasProductEntries(product.id)
         ? DELETE_ENTRIES_DIALOG
