@@ -27,6 +27,9 @@ export const HEADING = createPhraseSearch([
   'composition ?:',
 ]);
 
+/** A cheap test that every text with a HEADING passes. */
+export const HEADING_HINT = /:|dient|zutaten|inhalts|inci/i;
+
 /** A heading that needs no colon, because it opens the text or fills a line. */
 export const BARE_HEADING = new RegExp(
   [

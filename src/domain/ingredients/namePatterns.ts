@@ -80,12 +80,19 @@ export function findPatternKey(
   patternIndex: PatternIndex,
   words: readonly string[],
 ): string | undefined {
-  const candidates = words.flatMap(word => patternIndex.get(word) ?? []);
-  if (candidates.length === 0) {
-    return undefined;
+  let name: string | undefined;
+  let bestPattern: NamePattern | undefined;
+  for (const word of words) {
+    for (const pattern of patternIndex.get(word) ?? []) {
+      // The patterns of one word are in priority order.
+      if (bestPattern && pattern.priority >= bestPattern.priority) {
+        break;
+      }
+      name ??= `${formatWords(words)} `;
+      if (pattern.expression.test(name)) {
+        bestPattern = pattern;
+      }
+    }
   }
-  const name = `${formatWords(words)} `;
-  return candidates
-    .sort((first, second) => first.priority - second.priority)
-    .find(({ expression }) => expression.test(name))?.key;
+  return bestPattern?.key;
 }

@@ -5,6 +5,8 @@ const EDGE_CHARACTERS = ' .,:-+/\\=<>!?&#~';
 const FORMULA_CODE =
   /^\d{5,}[\d ]{0,12}(?= [a-z])|\b(?:code )?f\.? ?i\.? ?l\b[^a-z]{0,5}[a-z]{0,2} ?\d{4,}[\d/ ]{0,6}/gi;
 const EMPTY_BRACKETS = / ?\([ ,.:+/-]{0,12}\)/g;
+/** Most rows are words and single spaces, with no "and" or "or" at the end. */
+const PLAIN_NAME = /^(?:[a-z]+ )*[a-z]{4,}$/i;
 const LETTERS = /[a-z\u00c0-\uffff]{2}|\b[be] ?-?\d/i;
 
 function trimEdges(text: string): string {
@@ -25,9 +27,8 @@ function trimEdges(text: string): string {
   return text.slice(startIndex, endIndex);
 }
 
-/** Returns the row without stray punctuation, or null if it names nothing. */
-export function tidyRow(item: string): string | null {
-  const row = trimEdges(
+function removeStrayText(item: string): string {
+  return trimEdges(
     trimEdges(item.replace(FORMULA_CODE, ''))
       .replace(LEADING_CONNECTIVE, '')
       .replace(/ (?:and|or)$/i, '')
@@ -36,5 +37,11 @@ export function tidyRow(item: string): string | null {
       .replace(/\(,? ?/g, '(')
       .replace(/,? ?\)/g, ')'),
   );
+}
+
+/** Returns the row without stray punctuation, or null if it names nothing. */
+export function tidyRow(item: string): string | null {
+  const isTidy = PLAIN_NAME.test(item) && !LEADING_CONNECTIVE.test(item);
+  const row = isTidy ? item : removeStrayText(item);
   return LETTERS.test(row) && !NON_INGREDIENT_ITEM.test(row) ? row : null;
 }
