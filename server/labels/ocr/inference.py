@@ -5,7 +5,7 @@ detector's mask to rectangles, which drops curved lines, and its loader download
 checksum differs.
 """
 
-from collections.abc import Sequence
+from collections.abc import Iterable
 from concurrent.futures import ThreadPoolExecutor
 from importlib.resources import files
 
@@ -48,8 +48,9 @@ class OcrModels:
 
     def __init__(self, thread_count: int) -> None:
         self._detector = create_session(DETECTION_MODEL_NAME, thread_count)
-        # One line per thread scales better than one batch on all threads, and needs no padding.
-        self._recognizer = create_session(RECOGNITION_MODEL_NAME, thread_count=1)
+        # Lines run concurrently, which needs no padding. They share the session's threads, so a
+        # round of one or two lines still uses every processor.
+        self._recognizer = create_session(RECOGNITION_MODEL_NAME, thread_count)
         self._executor = ThreadPoolExecutor(thread_count, thread_name_prefix="text-recognition")
         characters = self._recognizer.get_modelmeta().custom_metadata_map["character"].splitlines()
         self._decoder = CtcDecoder(characters)
@@ -64,7 +65,7 @@ class OcrModels:
         ]
         return output
 
-    def recognize_lines(self, crops: Sequence[Pixels]) -> list[Recognition]:
+    def recognize_lines(self, crops: Iterable[Pixels]) -> list[Recognition]:
         """Recognizes one line of text in each crop, whose height must be RECOGNITION_HEIGHT."""
         return list(self._executor.map(self._recognize_line, crops))
 

@@ -49,7 +49,8 @@ class PageReader:
         return sum(recognition.confidence for recognition in rotated) > sum(confidences)
 
     def _recognize_lines(self, lines: list[TextLine]) -> list[Recognition]:
-        return self._models.recognize_lines([rectify_line(self._image, line) for line in lines])
+        # A generator lets the first lines be recognized while the rest are rectified.
+        return self._models.recognize_lines(rectify_line(self._image, line) for line in lines)
 
     def _take_within_budget(self, indices: Iterable[int]) -> list[int]:
         taken = []
@@ -78,7 +79,7 @@ class PageReader:
         uncertain = self._take_within_budget(
             index for index in indices if self.recognitions[index].confidence < RETRY_CONFIDENCE
         )
-        crops = [equalize_line(self._rectify_for_retry(index)) for index in uncertain]
+        crops = (equalize_line(self._rectify_for_retry(index)) for index in uncertain)
         improved = {
             index: retry
             for index, retry in zip(uncertain, self._models.recognize_lines(crops), strict=True)
