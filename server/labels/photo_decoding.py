@@ -1,6 +1,7 @@
 """Decodes an uploaded photo in memory."""
 
 import math
+import struct
 from typing import IO
 
 import numpy as np
@@ -17,7 +18,7 @@ MAX_PIXEL_COUNT = 50_000_000
 # Larger photos are reduced, by a whole factor, to a longer side of at least this many pixels.
 MIN_REDUCED_SIDE_LENGTH = 2000
 # Pillow's plugins report malformed data with any of these.
-DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
+DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, struct.error)
 
 
 def open_photo(file: IO[bytes]) -> Image.Image:

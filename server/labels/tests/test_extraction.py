@@ -11,11 +11,11 @@ NAMES_TEXT = ", ".join(NAMES)
 
 @pytest.fixture(scope="session")
 def extract_ingredients(vocabulary):
-    def extract(*columns):
+    def extract_from_columns(*columns):
         ingredient_list = ListExtractor(create_page(*columns), vocabulary, {}).extract_list()
         return ingredient_list.ingredients if ingredient_list else []
 
-    return extract
+    return extract_from_columns
 
 
 @pytest.mark.parametrize(

@@ -68,3 +68,10 @@ def test_composites_transparency_on_white():
 def test_scales_16_bit_levels():
     content = encode_photo(Image.new("I;16", (8, 8), 32768), "PNG")
     assert decode_bytes(content).mean() == 128
+
+
+def test_rejects_truncated_exif():
+    content = io.BytesIO()
+    create_noise_photo().save(content, "WEBP", exif=b"Exif\0\0II*\0")
+    with pytest.raises(InvalidPhotoError):
+        decode_bytes(content.getvalue())
