@@ -43,7 +43,7 @@ export const cameraSamples = {
   },
   'Label beside a barcode': { lines: creamLines, barcode: '2000000009995' },
   'Blurred label': { lines: creamLines, filter: 'blur(9px)' },
-  'Dark label': { lines: creamLines, filter: 'brightness(0.05)' },
+  'Dark label': { lines: creamLines, filter: 'brightness(0.005)' },
   'Blank surface': {},
   'Protein shake barcode': { barcode: '5012345678900' },
   'Night cream barcode': { barcode: '2000000000015' },
