@@ -18,7 +18,7 @@ async function logProduct(app, name) {
   await app.pressButton('Back');
 }
 
-test('acceptance check 6: "Log it" puts one entry with its time and score in today’s Log', async ({
+test('"Log it" puts one entry with its time and score in today’s Log', async ({
   app,
   page,
 }) => {
@@ -35,7 +35,7 @@ test('acceptance check 6: "Log it" puts one entry with its time and score in tod
   );
 });
 
-test('acceptance check 7: a swiped entry is gone, and still gone after a restart', async ({
+test('a swiped entry is gone, and still gone after a restart', async ({
   app,
   page,
 }) => {
@@ -51,7 +51,7 @@ test('acceptance check 7: a swiped entry is gone, and still gone after a restart
   await expect(getEntryRow(page, 'Steel-cut oats')).toHaveCount(0);
 });
 
-test('acceptance check 10: offline, Search shows the banner and the Log stays editable', async ({
+test('offline, Search shows the banner and the Log stays editable', async ({
   app,
   page,
 }) => {

@@ -26,7 +26,7 @@ function readStoredIngredients(page) {
   );
 }
 
-test('acceptance check 2: a catalogue barcode opens its name, score and at most five flags', async ({
+test('a catalogue barcode opens its name, score and at most five flags', async ({
   app,
   page,
 }) => {
@@ -40,7 +40,7 @@ test('acceptance check 2: a catalogue barcode opens its name, score and at most 
   expect(flagCount).toBeLessThanOrEqual(5);
 });
 
-test('acceptance check 4: a photo of a blank surface offers manual entry', async ({
+test('a photo of a blank surface offers manual entry', async ({
   app,
   page,
 }) => {
@@ -53,7 +53,7 @@ test('acceptance check 4: a photo of a blank surface offers manual entry', async
   await expect(app.getText('Add product')).toBeVisible();
 });
 
-test('acceptance check 11: a denied camera shows the explanation and Open Settings', async ({
+test('a denied camera shows the explanation and Open Settings', async ({
   app,
   page,
 }) => {

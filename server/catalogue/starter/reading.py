@@ -1,4 +1,4 @@
-"""Reads the product lists that are edited by hand. docs/catalogue.md describes their columns."""
+"""Reads the starter and sample product lists. docs/catalogue.md describes their columns."""
 
 import csv
 from pathlib import Path

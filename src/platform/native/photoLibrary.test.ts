@@ -61,11 +61,9 @@ describe('pickPhoto', () => {
   });
 
   it('rotates a portrait photo that was decoded sideways', async () => {
-    jest
-      .mocked(launchImageLibrary)
-      .mockResolvedValue({
-        assets: [{ uri: 'file:///tmp/picked.jpg', width: 3000, height: 4000 }],
-      });
+    jest.mocked(launchImageLibrary).mockResolvedValue({
+      assets: [{ uri: 'file:///tmp/picked.jpg', width: 3000, height: 4000 }],
+    });
     jest
       .mocked(Images.loadFromFileAsync)
       .mockResolvedValue(createImage(4000, 3000));
