@@ -16,7 +16,10 @@ def create_database(database_url: str) -> None:
     except psycopg.OperationalError:
         database_name = str(conninfo_to_dict(database_url).get("dbname"))
         with psycopg.connect(
-            database_url, dbname="postgres", autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS
+            database_url,
+            dbname="postgres",
+            autocommit=True,
+            connect_timeout=CONNECT_TIMEOUT_SECONDS,
         ) as connection:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database_name)))
 
@@ -26,4 +29,6 @@ if __name__ == "__main__":
         create_database(os.environ["DATABASE_URL"])
     except psycopg.Error as error:
         cause = str(error).splitlines()[0]
-        sys.exit(f"Cannot use PostgreSQL ({cause}). Start it, or set DATABASE_URL to postgres://user:password@host/name.")
+        sys.exit(
+            f"Cannot use PostgreSQL ({cause}). Start it, or set DATABASE_URL to postgres://user:password@host/name."
+        )
