@@ -11,19 +11,27 @@ import { splitSections } from './splitSections';
 import { STATEMENT_SENTENCE } from './statementPhrases';
 import { tidyRow } from './tidyRow';
 
+/** Array.flatMap is several times slower than this loop without a JIT. */
+function flatten(lists: readonly (readonly string[])[]): string[] {
+  const items: string[] = [];
+  lists.forEach(list => list.forEach(item => items.push(item)));
+  return items;
+}
+
 const createRows = memoize((item: string): readonly string[] =>
-  splitRunOnRow(item).flatMap(name => tidyRow(name) ?? []),
+  splitRunOnRow(item)
+    .map(tidyRow)
+    .filter(row => row !== null),
 );
 
 function splitSection(section: string): string[] {
   const list = removeStatements(
     LEAD_IN_HINT.test(section) ? section.replace(LEAD_IN, ',') : section,
   );
-  return splitSentences(resolveSeparators(list))
-    .filter(
-      (sentence, index) => index === 0 || !STATEMENT_SENTENCE.test(sentence),
-    )
-    .flatMap(splitItems);
+  const sentences = splitSentences(resolveSeparators(list)).filter(
+    (sentence, index) => index === 0 || !STATEMENT_SENTENCE.test(sentence),
+  );
+  return flatten(sentences.map(splitItems));
 }
 
 /**
@@ -31,8 +39,7 @@ function splitSection(section: string): string[] {
  * order. Sub-ingredients stay in round brackets. Runs in linear time.
  */
 export function parseIngredientList(text: string): string[] {
-  const rows = splitSections(balanceBrackets(cleanLabelText(text)))
-    .flatMap(splitSection)
-    .flatMap(createRows);
-  return joinBrokenNames(rows);
+  const sections = splitSections(balanceBrackets(cleanLabelText(text)));
+  const items = flatten(sections.map(splitSection));
+  return joinBrokenNames(flatten(items.map(createRows)));
 }

@@ -19,6 +19,7 @@ const MIN_STRONG_CLOGGER_RATING = 4;
 function analyzeIngredients({ category, ingredients }: ScoreInput) {
   const vocabulary = getVocabulary(category);
   const reportedKeys = new Set<string>();
+  const allFlags: Flag[] = [];
   const helpful: HelpfulIngredient[] = [];
 
   const rows = ingredients.map((text, index): AnalyzedIngredient => {
@@ -34,6 +35,7 @@ function analyzeIngredients({ category, ingredients }: ScoreInput) {
       const flag = createIngredientFlag(match, position, category);
       if (flag) {
         flags.push(flag);
+        allFlags.push(flag);
       }
       if (benefit) {
         helpful.push({ key, name, labelName: match.labelName, benefit });
@@ -47,7 +49,7 @@ function analyzeIngredients({ category, ingredients }: ScoreInput) {
       flags,
     };
   });
-  return { rows, helpful };
+  return { rows, flags: allFlags, helpful };
 }
 
 function compareFlags(first: Flag, second: Flag): number {
@@ -70,8 +72,7 @@ function getResultBand(
 }
 
 export function calculateScore(input: ScoreInput): ScoreResult {
-  const { rows, helpful } = analyzeIngredients(input);
-  const flags = rows.flatMap(row => row.flags);
+  const { rows, flags, helpful } = analyzeIngredients(input);
   const nutritionFlag = createNutritionFlag(input);
   if (nutritionFlag) {
     flags.push(nutritionFlag);
