@@ -8,7 +8,7 @@ from catalogue.barcodes import normalize_barcode
 from catalogue.lookups import AnyOf
 from catalogue.models import Product
 from catalogue.search.candidates import find_candidates
-from catalogue.search.duplicates import remove_duplicates
+from catalogue.search.duplicates import demote_repeated_names, remove_copies
 from catalogue.search.matching import ProductMatch
 from catalogue.search.query import Term, add_corrections, create_terms
 from catalogue.search.ranking import calculate_coverage, is_brand_matched, rank_candidates
@@ -41,7 +41,7 @@ def search_products(query: str, category: str | None = None, offset: int = 0) ->
         matches, corrected_query = find_matches_with_correction(words, category)
         if not matches:
             matches, corrected_query = find_matches_without_brand(words, category)
-    product_ids = [match.candidate.id for match in remove_duplicates(matches)]
+    product_ids = [match.candidate.id for match in demote_repeated_names(remove_copies(matches))]
 
     page_end = offset + PAGE_SIZE
     page_ids = product_ids[offset:page_end]
