@@ -51,6 +51,11 @@ const barrelImports = ['lucide-react-native', 'date-fns'].map(name => ({
   message: 'Metro does not tree-shake; import the individual module.',
 }));
 
+const zodImport = {
+  name: 'zod',
+  message: "Import zod/v3; the root entry point bundles all of zod's locales.",
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -84,7 +89,7 @@ module.exports = {
         'react-native/no-color-literals': 'error',
         '@typescript-eslint/no-restricted-imports': [
           'error',
-          { paths: barrelImports },
+          { paths: [...barrelImports, zodImport] },
         ],
         'no-restricted-globals': [
           'error',

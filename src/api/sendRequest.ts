@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { ApiError } from './ApiError';
 
 const DEFAULT_TIMEOUT_MS = 10_000;

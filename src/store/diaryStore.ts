@@ -1,6 +1,6 @@
 import { formatISO } from 'date-fns/formatISO';
 import uuid from 'react-native-uuid';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   getLocalMonth,
   listMonthDates,

@@ -1,5 +1,5 @@
 import uuid from 'react-native-uuid';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { CatalogueProduct } from '../api/types';
 import { parseIngredientList } from '../domain/ingredients/parseIngredientList';
 import { type Product, productSchema } from '../domain/products/product';

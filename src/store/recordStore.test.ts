@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
 import { createRecordStore } from './recordStore';
 import { createVersionedStorage } from './versionedStorage';

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { VersionedStorage } from './versionedStorage';
 

@@ -1,5 +1,5 @@
 import uuid from 'react-native-uuid';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { KeyValueStorage } from '../platform/storage';
 
 const FORMAT_VERSION = 1;

@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
+import { countCodePoints } from '../countCodePoints';
 import { productCategorySchema } from '../products/product';
 
 export const MIN_SERVINGS = 0.25;
@@ -17,16 +18,16 @@ const logEntrySchema = z.object({
   at: z.string(),
   servings: servingsSchema,
   /** Null when the product was unrated. */
-  scoreAtLog: z.number().nullable(),
+  scoreAtLog: z.number().finite().nullable(),
 });
 
 const skinCheckSchema = z.object({
   /** Null until the user sets it; such a day does not count as a Skin Check. */
-  severity: z.int().min(0).max(MAX_SEVERITY).nullable(),
-  note: z.string().max(MAX_NOTE_LENGTH),
+  severity: z.number().int().min(0).max(MAX_SEVERITY).nullable(),
+  note: z.string().refine(note => countCodePoints(note) <= MAX_NOTE_LENGTH),
   tags: z.array(z.string()),
   /** Day 1 is the first day of a period. */
-  cycleDay: z.int().min(1).nullable(),
+  cycleDay: z.number().int().safe().min(1).nullable(),
 });
 
 export const diaryDaySchema = z.object({
@@ -38,8 +39,8 @@ export const diaryDaySchema = z.object({
 export const recipeSchema = z.object({
   category: productCategorySchema,
   ingredients: z.array(z.string()),
-  glycemicLoad: z.number().nullable(),
-  sugars_g: z.number().nullable(),
+  glycemicLoad: z.number().finite().nullable(),
+  sugars_g: z.number().finite().nullable(),
 });
 
 export type LogEntry = z.infer<typeof logEntrySchema>;

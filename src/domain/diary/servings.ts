@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { parseDecimal } from '../parseDecimal';
 import { MAX_SERVINGS, MIN_SERVINGS, servingsSchema } from './diary';
 

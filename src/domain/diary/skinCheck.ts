@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { SkinCheck } from './diary';
 
 export const MAX_TAG_LENGTH = 24;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const productCategorySchema = z.enum(['food', 'drink', 'skincare']);
 
@@ -17,9 +17,9 @@ export const productSchema = z.object({
   override: z
     .object({ ingredients: z.array(z.string()), editedAt: z.string() })
     .nullable(),
-  glycemicLoad: z.number().nullable(),
+  glycemicLoad: z.number().finite().nullable(),
   isGlycemicLoadEstimated: z.boolean(),
-  sugars_g: z.number().nullable(),
+  sugars_g: z.number().finite().nullable(),
   createdAt: z.string(),
   updatedAt: z.string(),
 });

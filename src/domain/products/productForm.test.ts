@@ -51,6 +51,24 @@ test('accepts values at the limits', () => {
   expect(success).toBe(true);
 });
 
+test('counts an emoji as one character of the name', () => {
+  expect(parseForm({ name: '🍫'.repeat(200) }).success).toBe(true);
+});
+
+test('reports every invalid field at once', () => {
+  const { error } = parseForm({
+    name: '',
+    ingredientsText: '',
+    sugarsText: 'x',
+  });
+
+  expect(error.issues.map(issue => issue.path)).toEqual([
+    ['name'],
+    ['ingredientsText'],
+    ['sugarsText'],
+  ]);
+});
+
 test.each([
   ['name', 'blank', '   '],
   ['name', '201 characters', 'n'.repeat(201)],

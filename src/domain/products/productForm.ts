@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
+import { countCodePoints } from '../countCodePoints';
 import { findIngredientLimitError } from '../ingredients/ingredientLimits';
 import { parseIngredientList } from '../ingredients/parseIngredientList';
 import { parseDecimal } from '../parseDecimal';
@@ -16,8 +17,11 @@ function normalizeLine(text: string): string {
 
 const lineSchema = z
   .string()
-  .overwrite(normalizeLine)
-  .max(MAX_NAME_LENGTH, `Keep this to ${MAX_NAME_LENGTH} characters or fewer.`);
+  .transform(normalizeLine)
+  .refine(
+    line => countCodePoints(line) <= MAX_NAME_LENGTH,
+    `Keep this to ${MAX_NAME_LENGTH} characters or fewer.`,
+  );
 
 /** Parses typed or pasted text into one or more ingredients. */
 export const ingredientsTextSchema = z.string().transform((text, context) => {
@@ -42,31 +46,35 @@ export function parseSugars(text: string): number | null {
   return grams !== null && grams <= MAX_SUGAR_GRAMS ? grams : null;
 }
 
-const detailsFieldsSchema = z
-  .object({
-    name: lineSchema.min(1, 'Give the product a name.'),
-    brand: lineSchema,
-    category: productCategorySchema,
-    sugarsText: z.string(),
-  })
-  .refine(
-    ({ category, sugarsText }) =>
-      category === 'skincare' ||
-      sugarsText.trim() === '' ||
-      parseSugars(sugarsText) !== null,
-    {
-      path: ['sugarsText'],
-      message: `Enter a number from 0 to ${MAX_SUGAR_GRAMS}, such as 4.5.`,
-      // By default a refinement is skipped when another field fails to parse.
-      when: () => true,
-    },
-  );
+const detailsFieldsSchema = z.object({
+  name: lineSchema.refine(name => name !== '', 'Give the product a name.'),
+  brand: lineSchema,
+  category: productCategorySchema,
+  sugarsText: z.string(),
+});
 
 export type ProductDetailsInput = z.input<typeof detailsFieldsSchema>;
 export type ProductDetails = Pick<
   Product,
   'name' | 'brand' | 'category' | 'sugars_g'
 >;
+
+function validateSugars(
+  { category, sugarsText }: ProductDetailsInput,
+  context: z.RefinementCtx,
+): void {
+  if (
+    category !== 'skincare' &&
+    sugarsText.trim() !== '' &&
+    parseSugars(sugarsText) === null
+  ) {
+    context.addIssue({
+      code: 'custom',
+      path: ['sugarsText'],
+      message: `Enter a number from 0 to ${MAX_SUGAR_GRAMS}, such as 4.5.`,
+    });
+  }
+}
 
 function convertDetails(fields: ProductDetailsInput): ProductDetails {
   const { name, brand, category, sugarsText } = fields;
@@ -78,11 +86,13 @@ function convertDetails(fields: ProductDetailsInput): ProductDetails {
   };
 }
 
-export const productDetailsSchema =
-  detailsFieldsSchema.transform(convertDetails);
+export const productDetailsSchema = detailsFieldsSchema
+  .superRefine(validateSugars)
+  .transform(convertDetails);
 
 export const newProductSchema = detailsFieldsSchema
-  .safeExtend({ ingredientsText: ingredientsTextSchema })
+  .extend({ ingredientsText: ingredientsTextSchema })
+  .superRefine(validateSugars)
   .transform(fields => ({
     ...convertDetails(fields),
     ingredients: fields.ingredientsText,

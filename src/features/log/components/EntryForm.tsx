@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { ActionButton } from '../../../components/ActionButton';
 import { ActionRow } from '../../../components/ActionRow';
 import { RowGroup } from '../../../components/RowGroup';
