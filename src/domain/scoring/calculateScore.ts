@@ -1,56 +1,10 @@
-import { getVocabulary } from '../ingredients/dictionary';
-import { matchIngredient } from '../ingredients/matchIngredient';
-import { createIngredientFlag } from './createIngredientFlag';
+import { analyzeIngredients } from './analyzeIngredients';
 import { createNutritionFlag } from './createNutritionFlag';
 import { getScoreBand } from './scoreBands';
-import type {
-  AnalyzedIngredient,
-  Flag,
-  HelpfulIngredient,
-  ScoreBand,
-  ScoreInput,
-  ScoreResult,
-} from './types';
+import type { Flag, ScoreBand, ScoreInput, ScoreResult } from './types';
 
 export const MAX_SCORE = 100;
 const MIN_STRONG_CLOGGER_RATING = 4;
-
-/** Each dictionary key is reported once, at its earliest position. */
-function analyzeIngredients({ category, ingredients }: ScoreInput) {
-  const vocabulary = getVocabulary(category);
-  const reportedKeys = new Set<string>();
-  const allFlags: Flag[] = [];
-  const helpful: HelpfulIngredient[] = [];
-
-  const rows = ingredients.map((text, index): AnalyzedIngredient => {
-    const position = index + 1;
-    const { matches, isRecognized } = matchIngredient(text, vocabulary);
-    const flags: Flag[] = [];
-    for (const match of matches) {
-      const { key, name, benefit, countsAs = key } = match.entry;
-      if (reportedKeys.has(countsAs)) {
-        continue;
-      }
-      reportedKeys.add(countsAs);
-      const flag = createIngredientFlag(match, position, category);
-      if (flag) {
-        flags.push(flag);
-        allFlags.push(flag);
-      }
-      if (benefit) {
-        helpful.push({ key, name, labelName: match.labelName, benefit });
-      }
-    }
-    return {
-      text,
-      position,
-      isRecognized,
-      matches: matches.map(({ entry: { key, name } }) => ({ key, name })),
-      flags,
-    };
-  });
-  return { rows, flags: allFlags, helpful };
-}
 
 function compareFlags(first: Flag, second: Flag): number {
   const lastPosition = Number.MAX_SAFE_INTEGER;

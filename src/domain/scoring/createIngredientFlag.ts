@@ -1,5 +1,9 @@
 import { getFinding } from '../ingredients/dictionary';
-import type { IngredientMatch } from '../ingredients/dictionaryTypes';
+import type {
+  DictionaryEntry,
+  FlagRule,
+  IngredientMatch,
+} from '../ingredients/dictionaryTypes';
 import type { Flag, ProductCategory } from './types';
 
 const POINTS_PER_RATING = 3;
@@ -12,13 +16,20 @@ function formatRatingReason(rating: number): string {
     : `Low clogging risk; rated ${rating} of 5`;
 }
 
+export function getFlagRule(
+  entry: DictionaryEntry,
+  productCategory: ProductCategory,
+): FlagRule | undefined {
+  return (productCategory === 'drink' && entry.drinkFlag) || entry.flag;
+}
+
 /** Returns null when the entry costs no points in this product category. */
 export function createIngredientFlag(
   { entry, labelName }: IngredientMatch,
   position: number,
   productCategory: ProductCategory,
 ): Flag | null {
-  const rule = (productCategory === 'drink' && entry.drinkFlag) || entry.flag;
+  const rule = getFlagRule(entry, productCategory);
   if (!rule) {
     return null;
   }

@@ -59,7 +59,10 @@ export interface AnalyzedIngredient {
   /** 1-based. */
   position: number;
   isRecognized: boolean;
-  /** Dictionary entries of the row and of its sub-ingredients. */
+  /**
+   * Dictionary entries of the row and of its sub-ingredients. An entry that
+   * shares the deduction of another row's entry is followed by that entry.
+   */
   matches: { key: string; name: string }[];
   /** Flags deducted at this row. */
   flags: Flag[];

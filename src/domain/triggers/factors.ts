@@ -1,4 +1,6 @@
+import { getFinding, getVocabulary } from '../ingredients/dictionary';
 import { calculateScore } from '../scoring/calculateScore';
+import { getFlagRule } from '../scoring/createIngredientFlag';
 import type {
   FlagCategory,
   ProductCategory,
@@ -16,7 +18,7 @@ export interface Factor {
   /** In everyday words. */
   name: string;
   kind: 'category' | 'ate' | 'applied';
-  /** Null for an ingredient that costs no points. */
+  /** Null for an ingredient that has no flag in the dictionary. */
   flagCategory: FlagCategory | null;
 }
 
@@ -32,6 +34,16 @@ const CATEGORY_NAMES: Record<FlagCategory, string> = {
 // Recipes are immutable, so object identity is a valid cache key.
 const factorsByRecipe = new WeakMap<ScoreInput, Factor[]>();
 
+/** Reads the dictionary, as a result omits the flags of shared deductions. */
+function findFlagCategory(
+  entryKey: string,
+  productCategory: ProductCategory,
+): FlagCategory | null {
+  const entry = getVocabulary(productCategory).entriesByKey.get(entryKey);
+  const rule = entry && getFlagRule(entry, productCategory);
+  return rule ? getFinding(rule.finding).category : null;
+}
+
 /** Lists the categories, then the ingredients in label order, each once. */
 export function extractFactors(
   result: ScoreResult,
@@ -39,22 +51,18 @@ export function extractFactors(
 ): Factor[] {
   const kind = productCategory === 'skincare' ? 'applied' : 'ate';
   const factors = new Map<string, Factor>();
-  const flagCategories = new Map<string, FlagCategory>();
-  for (const { key, category, points } of result.flags) {
-    if (points > 0) {
-      flagCategories.set(key, category);
-      factors.set(category, {
-        key: category,
-        name: CATEGORY_NAMES[category],
-        kind: 'category',
-        flagCategory: category,
-      });
-    }
+  for (const { category } of result.flags) {
+    factors.set(category, {
+      key: category,
+      name: CATEGORY_NAMES[category],
+      kind: 'category',
+      flagCategory: category,
+    });
   }
   for (const { matches } of result.ingredients) {
     for (const match of matches) {
       const key = `${kind}:${match.key}`;
-      const flagCategory = flagCategories.get(match.key) ?? null;
+      const flagCategory = findFlagCategory(match.key, productCategory);
       factors.set(key, { key, name: match.name, kind, flagCategory });
     }
   }
