@@ -60,6 +60,7 @@ describe('food look-alikes', () => {
     'non-hydrogenated palm oil',
     'DHA',
     'iodised salt',
+    'kelp',
     'cyanocobalamin',
   ]);
 });
@@ -135,6 +136,9 @@ describe('skincare look-alikes', () => {
     'Salvia Hispanica Seed Oil',
     'Chondrus Crispus Extract',
     'Sodium Chloride',
+    'D&C Red No. 30 Lake',
+    'Propylene Glycol Stearate',
+    'Sulfated Castor Oil',
     'Propylparaben',
     'Wild Yam Root Extract',
     'Goat Milk',
@@ -152,7 +156,7 @@ describe('skincare triggers', () => {
     ['Octyl Palmitate', 'ethylhexyl-palmitate'],
     ['Laureth 4', 'laureth-4'],
     ['Glyceryl Stearate (SE)', 'glyceryl-stearate-se'],
-    ['D&C Red No. 30 Lake', 'red-30'],
+    ['D&C Red No. 36 Lake', 'red-36'],
     ['vegetable oils (coconut, palm)', 'coconut-oil', 'palm-oil'],
     ['oils of coconut and olive', 'coconut-oil', 'olive-oil'],
     ['Isopropyl Myristate Mineral Oil', 'isopropyl-myristate'],
