@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { normalizeBarcode } from './normalizeBarcode';
 
 describe('normalizeBarcode', () => {
-  it.each([
+  test.each([
     ['EAN-13', '5012345678900', '5012345678900'],
     ['EAN-8', '96385074', '96385074'],
     ['EAN-8 padded to EAN-13', '0000096385074', '96385074'],
@@ -24,7 +24,7 @@ describe('normalizeBarcode', () => {
     expect(normalizeBarcode(value)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['a wrong check digit', '5012345678901'],
     ['a length that no GTIN has', '1234567895'],
     ['only zeros', '00000000'],
@@ -45,7 +45,7 @@ describe('normalizeBarcode', () => {
     expect(normalizeBarcode(value)).toBeNull();
   });
 
-  it('accepts exactly one check digit for an EAN-13 payload', () => {
+  test('accepts exactly one check digit for an EAN-13 payload', () => {
     fc.assert(
       fc.property(fc.stringMatching(/^[1-9]\d{11}$/), payload => {
         const validDigits = [...'0123456789'].filter(digit =>
@@ -53,6 +53,7 @@ describe('normalizeBarcode', () => {
         );
         expect(validDigits).toHaveLength(1);
       }),
+      { seed: 1 },
     );
   });
 });

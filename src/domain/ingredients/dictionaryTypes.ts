@@ -51,14 +51,3 @@ export interface NameRules {
   /** Broad classes of neutral names, tried when nothing else matches. */
   fallbackPatterns: PatternRule[];
 }
-
-export interface IngredientMatch {
-  entry: DictionaryEntry;
-  /** The text on the label that matched `entry`. */
-  labelName: string;
-}
-
-export interface MatchResult {
-  matches: readonly IngredientMatch[];
-  isRecognized: boolean;
-}

@@ -67,7 +67,7 @@ const BRACKETED_TEXT = /\([^()]*\)/g;
 const JUICE = /^[^(]*\b(?:juice|jus|zumo|jugo|saft)\b/i;
 
 /** A listed name counts twice, since broad patterns match on both sides. */
-function measureFit(
+function calculateMatchScore(
   ingredients: readonly string[],
   vocabulary: Vocabulary,
 ): number {
@@ -101,7 +101,10 @@ export function inferProductCategory(
   ingredients: readonly string[],
 ): ProductCategory {
   const { food, skincare } = getDictionary();
-  if (measureFit(ingredients, skincare) > measureFit(ingredients, food)) {
+  if (
+    calculateMatchScore(ingredients, skincare) >
+    calculateMatchScore(ingredients, food)
+  ) {
     return 'skincare';
   }
   return isDrink(ingredients, food) ? 'drink' : 'food';

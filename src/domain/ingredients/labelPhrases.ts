@@ -1,15 +1,5 @@
 /** The headings and connecting phrases of ingredient lists. */
-
-/** Joins expressions into one group that matches any of them. */
-export function joinAlternatives(alternatives: readonly RegExp[]): string {
-  return `(?:${alternatives.map(({ source }) => source).join('|')})`;
-}
-
-/** Builds a global, case-insensitive search in which a space is any white space. */
-export function createPhraseSearch(sources: readonly string[]): RegExp {
-  const source = sources.join('|').replaceAll(' ', '\\s');
-  return new RegExp(`\\b(?:${source})`, 'gi');
-}
+import { createPhraseSearch, joinAlternatives } from './regexBuilders';
 
 // Photographed labels often lose the first letters of "ingredients".
 const INGREDIENTS = joinAlternatives([
@@ -28,7 +18,7 @@ export const HEADING = createPhraseSearch([
 ]);
 
 /** A cheap test that every text with a HEADING passes. */
-export const HEADING_HINT = /:|dient|zutaten|inhalts|inci/i;
+export const HEADING_PREFILTER = /:|dient|zutaten|inhalts|inci/i;
 
 /** A heading that needs no colon, because it opens the text or fills a line. */
 export const BARE_HEADING = new RegExp(
@@ -57,7 +47,7 @@ export const LEAD_IN = createPhraseSearch([
 ]);
 
 /** A cheap test that every text with a LEAD_IN passes. */
-export const LEAD_IN_HINT = /%|percent|(?:more|all)\sof/i;
+export const LEAD_IN_PREFILTER = /%|percent|(?:more|all)\sof/i;
 
 const CONNECTIVE = joinAlternatives([
   /and\/or|and|or|with|plus|et/,

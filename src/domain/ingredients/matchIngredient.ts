@@ -1,9 +1,16 @@
 import { balanceBrackets, hasBrackets, separateBrackets } from './brackets';
 import type { Vocabulary } from './dictionary';
-import type { IngredientMatch, MatchResult } from './dictionaryTypes';
 import { findEntry, findListedEntry } from './findEntry';
 import { LEADING_CONNECTIVE } from './labelPhrases';
-import { createResult, matchName, mergeResults, NO_MATCH } from './matchName';
+import { matchName } from './matchName';
+import {
+  createResult,
+  hasFlaggedMatch,
+  type IngredientMatch,
+  type MatchResult,
+  mergeResults,
+  NO_MATCH,
+} from './matchResult';
 import { memoize } from './memoize';
 import { splitItems } from './splitItems';
 
@@ -16,10 +23,6 @@ const ITEM_NOTE =
   /^(?:for|to|as|an?(?! (?:blend|mix))|source)\b|\b(?:derived|derivative|based|source|origin)$|^[^a-z\u00c0-\uffff]*$/i;
 /** UK and EU labels name the allergen after a dairy ingredient: "butter (milk)". */
 const ALLERGEN_NOTE = /^(?:cow'?s'? )?(?:milk|lait|leche|milch)$/i;
-
-function hasFlaggedMatch(result: MatchResult): boolean {
-  return result.matches.some(({ entry }) => entry.flag);
-}
 
 /** Adds what a compound such as "milk chocolate" always contains. */
 function addImpliedMatches(result: MatchResult, vocabulary: Vocabulary) {

@@ -1,5 +1,4 @@
 import type { Vocabulary } from './dictionary';
-import type { DictionaryEntry, MatchResult } from './dictionaryTypes';
 import {
   findEntryByWords,
   findListedEntry,
@@ -8,8 +7,14 @@ import {
   MAX_NAME_WORD_COUNT,
   type ListedName,
 } from './findEntry';
+import {
+  createResult,
+  type MatchResult,
+  mergeResults,
+  NO_MATCH,
+} from './matchResult';
 import { splitNameWords } from './nameWords';
-import { measurePhrase, removePhrases } from './phraseSet';
+import { findPhraseLength, removePhrases } from './phraseSet';
 
 const CONJUNCTION =
   /\s(?:and ?\/ ?or|and|or|with|in|plus|containing|contains|including|et ?\/ ?ou|et|ou|und|y)\s|&\/or|[&+]/i;
@@ -21,27 +26,6 @@ const TRAILING_NOTE =
 const INVERTED_NAME = /^(?:essential )?(oil|extract)s? of (.+)/i;
 const MAX_NAME_LENGTH = 300;
 
-export const NO_MATCH: MatchResult = { matches: [], isRecognized: false };
-
-export function createResult(
-  entries: readonly DictionaryEntry[],
-  labelName: string,
-): MatchResult {
-  return {
-    matches: entries.map(entry => ({ entry, labelName })),
-    isRecognized: entries.length > 0,
-  };
-}
-
-/** Merges results; recognized when most of them are. */
-export function mergeResults(results: readonly MatchResult[]): MatchResult {
-  const recognizedCount = results.filter(result => result.isRecognized).length;
-  return {
-    matches: results.flatMap(result => result.matches),
-    isRecognized: recognizedCount * 2 > results.length,
-  };
-}
-
 /**
  * Reads words that consist entirely of listed names: a compound ("cherry
  * tomato") or names whose comma is missing. Returns [] if a word is left over.
@@ -51,7 +35,7 @@ function findSequenceEntries(words: readonly string[], vocabulary: Vocabulary) {
   let index = 0;
   while (index < words.length) {
     const name = findLongestName(words, index, vocabulary);
-    const formLength = measurePhrase(vocabulary.forms, words, index);
+    const formLength = findPhraseLength(vocabulary.forms, words, index);
     if (name && name.length > formLength) {
       names.push(name);
     } else if (formLength === 0) {

@@ -1,7 +1,7 @@
 import { balanceBrackets } from './brackets';
 import { cleanLabelText } from './cleanLabelText';
 import { joinBrokenNames } from './joinBrokenNames';
-import { LEAD_IN, LEAD_IN_HINT } from './labelPhrases';
+import { LEAD_IN, LEAD_IN_PREFILTER } from './labelPhrases';
 import { memoize } from './memoize';
 import { removeStatements } from './removeStatements';
 import { resolveSeparators } from './resolveSeparators';
@@ -9,10 +9,10 @@ import { splitItems, splitSentences } from './splitItems';
 import { splitRunOnRow } from './splitRunOnRow';
 import { splitSections } from './splitSections';
 import { STATEMENT_SENTENCE } from './statementPhrases';
-import { tidyRow } from './tidyRow';
+import { cleanRow } from './cleanRow';
 
 /** Array.flatMap is several times slower than this loop without a JIT. */
-function flatten(lists: readonly (readonly string[])[]): string[] {
+function flattenLists(lists: readonly (readonly string[])[]): string[] {
   const items: string[] = [];
   lists.forEach(list => list.forEach(item => items.push(item)));
   return items;
@@ -20,18 +20,18 @@ function flatten(lists: readonly (readonly string[])[]): string[] {
 
 const createRows = memoize((item: string): readonly string[] =>
   splitRunOnRow(item)
-    .map(tidyRow)
+    .map(cleanRow)
     .filter(row => row !== null),
 );
 
 function splitSection(section: string): string[] {
   const list = removeStatements(
-    LEAD_IN_HINT.test(section) ? section.replace(LEAD_IN, ',') : section,
+    LEAD_IN_PREFILTER.test(section) ? section.replace(LEAD_IN, ',') : section,
   );
   const sentences = splitSentences(resolveSeparators(list)).filter(
     (sentence, index) => index === 0 || !STATEMENT_SENTENCE.test(sentence),
   );
-  return flatten(sentences.map(splitItems));
+  return flattenLists(sentences.map(splitItems));
 }
 
 /**
@@ -40,6 +40,6 @@ function splitSection(section: string): string[] {
  */
 export function parseIngredientList(text: string): string[] {
   const sections = splitSections(balanceBrackets(cleanLabelText(text)));
-  const items = flatten(sections.map(splitSection));
-  return joinBrokenNames(flatten(items.map(createRows)));
+  const items = flattenLists(sections.map(splitSection));
+  return joinBrokenNames(flattenLists(items.map(createRows)));
 }

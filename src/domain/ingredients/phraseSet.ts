@@ -16,7 +16,7 @@ export function createPhraseSet(phrases: readonly string[]): PhraseSet {
 }
 
 /** Returns the word count of the longest phrase at startIndex, or 0. */
-export function measurePhrase(
+export function findPhraseLength(
   phraseSet: PhraseSet,
   words: readonly string[],
   startIndex: number,
@@ -39,7 +39,7 @@ export function removePhrases(
   const remainingWords: string[] = [];
   let index = 0;
   while (index < words.length) {
-    const phraseLength = measurePhrase(phraseSet, words, index);
+    const phraseLength = findPhraseLength(phraseSet, words, index);
     if (phraseLength === 0) {
       remainingWords.push(words[index] ?? '');
     }

@@ -12,15 +12,23 @@ function countMatches(text: string, pattern: RegExp): number {
   return text.match(pattern)?.length ?? 0;
 }
 
-/** A weak separator separates only in a list that has fewer commas. */
-function resolveWeakSeparator(text: string, pattern: RegExp, minCount: number) {
+/** Replaces `pattern` with commas when it matches more often than a comma does. */
+function resolveAmbiguousSeparator(
+  text: string,
+  pattern: RegExp,
+  minCount: number,
+) {
   const count = countMatches(text, pattern);
   return count >= minCount && count > countMatches(text, /, /g)
     ? text.replace(pattern, ', ')
     : text;
 }
 
-function isWrappedName(before: string, after: string, isProse: boolean) {
+function isWrappedName(
+  before: string,
+  after: string,
+  isWrappedByDefault: boolean,
+) {
   if (before.trim() === '' || after.trim() === '') {
     return false;
   }
@@ -32,7 +40,7 @@ function isWrappedName(before: string, after: string, isProse: boolean) {
   if (isJoinedKnown && CONTINUATION.test(`${before}\n${after}`)) {
     return true;
   }
-  return areBothKnown === isJoinedKnown ? isProse : isJoinedKnown;
+  return areBothKnown === isJoinedKnown ? isWrappedByDefault : isJoinedKnown;
 }
 
 /**
@@ -44,7 +52,7 @@ function resolveLineBreaks(text: string): string {
   const commaLineCount = lines
     .filter(line => line.length > 0)
     .filter(line => /\D,|,\D/.test(line.replace(/\([^()]*\)/g, ''))).length;
-  const isProse = commaLineCount * 2 >= lines.length;
+  const isWrappedByDefault = commaLineCount * 2 >= lines.length;
   return lines
     .map((line, index) => {
       const nextLine = lines[index + 1];
@@ -54,7 +62,7 @@ function resolveLineBreaks(text: string): string {
       const before = line.slice(line.lastIndexOf(',') + 1);
       const after = nextLine.split(/,|\.\s/, 1)[0] ?? '';
       const isWrapped =
-        isWrappedName(before, after, isProse) || line.endsWith('.');
+        isWrappedName(before, after, isWrappedByDefault) || line.endsWith('.');
       return isWrapped ? `${line} ` : `${line}, `;
     })
     .join('');
@@ -63,8 +71,8 @@ function resolveLineBreaks(text: string): string {
 /** Replaces the line breaks, dashes and slashes that separate names with commas. */
 export function resolveSeparators(text: string): string {
   const singleLine = text.includes('\n') ? resolveLineBreaks(text) : text;
-  return resolveWeakSeparator(
-    resolveWeakSeparator(singleLine, DASH_SEPARATOR, MIN_DASH_COUNT),
+  return resolveAmbiguousSeparator(
+    resolveAmbiguousSeparator(singleLine, DASH_SEPARATOR, MIN_DASH_COUNT),
     SLASH_SEPARATOR,
     MIN_SLASH_COUNT,
   );

@@ -1,5 +1,5 @@
 import { isKnownName } from './isKnownName';
-import { BARE_HEADING, HEADING, HEADING_HINT } from './labelPhrases';
+import { BARE_HEADING, HEADING, HEADING_PREFILTER } from './labelPhrases';
 
 const SECONDARY_HEADING = /^(?:inactive|non|other)/i;
 const PROMOTIONAL_PREFIX = /(?:key|hero|star|featured|highlighted) $/i;
@@ -26,7 +26,7 @@ function countOpenBrackets(text: string): number {
 /** Splits balanced text at its ingredient headings, dropping any preamble. */
 export function splitSections(labelText: string): string[] {
   const text = labelText.replace(BARE_HEADING, '\nIngredients:');
-  if (!HEADING_HINT.test(text)) {
+  if (!HEADING_PREFILTER.test(text)) {
     return [text];
   }
   const sections: string[] = [];

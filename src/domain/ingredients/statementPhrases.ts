@@ -1,5 +1,5 @@
 /** The wording of label text that is not an ingredient. */
-import { createPhraseSearch, joinAlternatives } from './labelPhrases';
+import { createPhraseSearch, joinAlternatives } from './regexBuilders';
 
 const ALLERGEN = joinAlternatives([
   /milk|dairy|lactose|eggs?|soya?|soybeans?|wheat|gluten|barley|rye|oats?/,

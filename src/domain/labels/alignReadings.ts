@@ -8,7 +8,7 @@ export interface IndexPair {
 export function alignReadings<Item>(
   first: Item[],
   second: Item[],
-  isSameItem: (a: Item, b: Item) => boolean,
+  isSameItem: (firstItem: Item, secondItem: Item) => boolean,
 ): IndexPair[] {
   // previousRow[n] is the best alignment of the items so far with second.slice(0, n).
   let previousRow: IndexPair[][] = [];

@@ -29,11 +29,15 @@ export function createLabelName(
  * True when the names are equal, or one is a truncated or misread copy of the
  * other. A recognised name is never a copy: "milk" is not "milk chocolate".
  */
-export function isSameName(a: LabelName, b: LabelName): boolean {
-  return a.letters === b.letters || isDamagedCopy(a, b) || isDamagedCopy(b, a);
+export function isSameName(first: LabelName, second: LabelName): boolean {
+  return (
+    first.letters === second.letters ||
+    isInexactCopy(first, second) ||
+    isInexactCopy(second, first)
+  );
 }
 
-function isDamagedCopy(
+function isInexactCopy(
   { letters, isRecognized }: LabelName,
   original: LabelName,
 ): boolean {
@@ -51,9 +55,12 @@ function isDamagedCopy(
 }
 
 /** Of two readings of one ingredient, prefers the recognised, then the longer. */
-export function selectBetterName(a: LabelName, b: LabelName): LabelName {
-  if (a.isRecognized !== b.isRecognized) {
-    return a.isRecognized ? a : b;
+export function selectBetterName(
+  first: LabelName,
+  second: LabelName,
+): LabelName {
+  if (first.isRecognized !== second.isRecognized) {
+    return first.isRecognized ? first : second;
   }
-  return b.letters.length > a.letters.length ? b : a;
+  return second.letters.length > first.letters.length ? second : first;
 }

@@ -20,58 +20,58 @@ const WHOLE_LABEL =
   'Aqua, Glycerin, Squalane, Dimethicone, Niacinamide, Panthenol, Parfum';
 
 describe('mergeReadings', () => {
-  it('interleaves the two sides of a round bottle line by line', () => {
+  test('interleaves the two sides of a round bottle line by line', () => {
     expect(mergeLists(LEFT_SIDE, RIGHT_SIDE)).toBe(WHOLE_LABEL);
   });
 
-  it('restores the printed order when the right side is photographed first', () => {
+  test('restores the printed order when the right side is photographed first', () => {
     expect(mergeLists(RIGHT_SIDE, LEFT_SIDE)).toBe(WHOLE_LABEL);
   });
 
-  it('replaces a name that is cut off at its end', () => {
+  test('replaces a name that is cut off at its end', () => {
     expect(mergeLists('Aqua, Niacina', 'Niacinamide, Parfum')).toBe(
       'Aqua, Niacinamide, Parfum',
     );
   });
 
-  it('drops a name that is cut off at its start', () => {
+  test('drops a name that is cut off at its start', () => {
     expect(mergeLists('Aqua, Dimethicone', 'ethicone, Parfum')).toBe(
       'Aqua, Dimethicone, Parfum',
     );
   });
 
-  it('replaces a misread name', () => {
+  test('replaces a misread name', () => {
     expect(mergeLists('Aqua, Phenoxyethano1', 'Phenoxyethanol, Parfum')).toBe(
       'Aqua, Phenoxyethanol, Parfum',
     );
   });
 
-  it('ignores case and spacing', () => {
+  test('ignores case and spacing', () => {
     expect(mergeLists('Aqua, Xanthan Gum', 'XANTHAN  GUM, PARFUM')).toBe(
       'Aqua, Xanthan Gum, PARFUM',
     );
   });
 
-  it('keeps two recognised names with similar spellings', () => {
+  test('keeps two recognised names with similar spellings', () => {
     expect(
       mergeLists('Aqua, Lactic Acid', 'Aqua, Lauric Acid').split(', '),
     ).toHaveLength(3);
   });
 
-  it('keeps a recognised name that is a prefix of another', () => {
+  test('keeps a recognised name that is a prefix of another', () => {
     expect(mergeLists('Oats, Milk', 'Milk chocolate, Salt', 'food')).toBe(
       'Oats, Milk, Milk chocolate, Salt',
     );
   });
 
-  it('appends a reading that has no overlap and reports it', () => {
+  test('appends a reading that has no overlap and reports it', () => {
     expect(mergeReadings(['Aqua'], ['Parfum'], 'skincare')).toEqual({
       ingredients: ['Aqua', 'Parfum'],
       hasOverlap: false,
     });
   });
 
-  it('lists a name once when the readings disagree on its position', () => {
+  test('lists a name once when the readings disagree on its position', () => {
     expect(
       mergeLists('Aqua, Glycerin, Parfum', 'Parfum, Aqua, Glycerin').split(
         ', ',
@@ -79,13 +79,13 @@ describe('mergeReadings', () => {
     ).toHaveLength(3);
   });
 
-  it('restores a list from any two overlapping slices, in either order', () => {
+  test('restores a list from any two overlapping slices, in either order', () => {
     const names = WHOLE_LABEL.split(', ');
     const indexArbitrary = fc.nat(names.length - 1);
     fc.assert(
-      fc.property(indexArbitrary, indexArbitrary, (a, b) => {
-        const top = names.slice(0, Math.max(a, b) + 1);
-        const bottom = names.slice(Math.min(a, b));
+      fc.property(indexArbitrary, indexArbitrary, (firstIndex, secondIndex) => {
+        const top = names.slice(0, Math.max(firstIndex, secondIndex) + 1);
+        const bottom = names.slice(Math.min(firstIndex, secondIndex));
         expect(mergeReadings(top, bottom, 'skincare').ingredients).toEqual(
           names,
         );
@@ -93,6 +93,7 @@ describe('mergeReadings', () => {
           names,
         );
       }),
+      { seed: 1 },
     );
   });
 });

@@ -1,9 +1,7 @@
 import { getVocabulary } from '../ingredients/dictionary';
-import type {
-  DictionaryEntry,
-  MatchResult,
-} from '../ingredients/dictionaryTypes';
+import type { DictionaryEntry } from '../ingredients/dictionaryTypes';
 import { matchIngredient } from '../ingredients/matchIngredient';
+import type { MatchResult } from '../ingredients/matchResult';
 import { createIngredientFlag } from './createIngredientFlag';
 import type {
   AnalyzedIngredient,

@@ -1,9 +1,6 @@
 import { getFinding } from '../ingredients/dictionary';
-import type {
-  DictionaryEntry,
-  FlagRule,
-  IngredientMatch,
-} from '../ingredients/dictionaryTypes';
+import type { DictionaryEntry, FlagRule } from '../ingredients/dictionaryTypes';
+import type { IngredientMatch } from '../ingredients/matchResult';
 import type { Flag, ProductCategory } from './types';
 
 const POINTS_PER_RATING = 3;

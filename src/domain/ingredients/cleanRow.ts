@@ -27,7 +27,7 @@ function trimEdges(text: string): string {
   return text.slice(startIndex, endIndex);
 }
 
-function removeStrayText(item: string): string {
+function removeExtraText(item: string): string {
   return trimEdges(
     trimEdges(item.replace(FORMULA_CODE, ''))
       .replace(LEADING_CONNECTIVE, '')
@@ -40,8 +40,8 @@ function removeStrayText(item: string): string {
 }
 
 /** Returns the row without stray punctuation, or null if it names nothing. */
-export function tidyRow(item: string): string | null {
-  const isTidy = PLAIN_NAME.test(item) && !LEADING_CONNECTIVE.test(item);
-  const row = isTidy ? item : removeStrayText(item);
+export function cleanRow(item: string): string | null {
+  const isClean = PLAIN_NAME.test(item) && !LEADING_CONNECTIVE.test(item);
+  const row = isClean ? item : removeExtraText(item);
   return LETTERS.test(row) && !NON_INGREDIENT_ITEM.test(row) ? row : null;
 }
