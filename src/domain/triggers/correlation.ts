@@ -86,8 +86,8 @@ export function calculatePValue(
     return correlation > 0 ? 0 : 1;
   }
   const degreesOfFreedom = observationCount - 2;
-  return studentt.sf(
-    correlation * Math.sqrt(degreesOfFreedom / unexplainedVariance),
-    degreesOfFreedom,
-  );
+  const tStatistic =
+    correlation * Math.sqrt(degreesOfFreedom / unexplainedVariance);
+  // The distribution is symmetric, so this is its upper tail.
+  return studentt.cdf(-tStatistic, degreesOfFreedom);
 }
