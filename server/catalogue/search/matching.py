@@ -2,13 +2,12 @@
 
 from dataclasses import dataclass
 from functools import cached_property
-from itertools import combinations
 from typing import NamedTuple
 
 from catalogue.models import DataSource
 from catalogue.search.candidates import Candidate
 from catalogue.search.query import Term
-from catalogue.search.text import find_elided_words, split_words
+from catalogue.search.text import create_name_key, find_elided_words, split_words
 
 EXACT_QUALITY = 1.0
 EQUIVALENT_QUALITY = 0.97
@@ -39,6 +38,8 @@ class ProductMatch:
     type_words: list[str]
     # One per term, in query order.
     term_matches: list[TermMatch]
+    # The `create_name_key` of the query.
+    query_key: str
 
     @property
     def is_starter(self) -> bool:
@@ -48,8 +49,22 @@ class ProductMatch:
     def matched_words(self) -> list[str]:
         return [word for term_match in self.term_matches for word in term_match.words]
 
+    @property
+    def is_exact_name(self) -> bool:
+        """The query may add the brand, or use a plural or regional spelling: "egg" for "Eggs"."""
+        if create_name_key(self.name_words) == self.query_key:
+            return True
+        # A starter product gives its other name in brackets: "Skimmed milk (skim milk)".
+        names = self.candidate.name.split("(") if self.is_starter else []
+        if any(create_name_key(split_words(name)) == self.query_key for name in names):
+            return True
+        name, brand = self.name_words, self.brand_words
+        return self.matched_words in (name, brand + name, name + brand) and all(
+            term_match.quality >= EQUIVALENT_QUALITY for term_match in self.term_matches
+        )
 
-def match_product(candidate: Candidate, terms: list[Term]) -> ProductMatch | None:
+
+def match_product(candidate: Candidate, terms: list[Term], query_key: str) -> ProductMatch | None:
     """Returns None when a required term is unmatched: the index admits some false positives."""
     name_words = split_words(candidate.name)
     brand_words = split_words(candidate.brand or "")
@@ -66,21 +81,39 @@ def match_product(candidate: Candidate, terms: list[Term]) -> ProductMatch | Non
         if term.is_required and not match.quality:
             return None
         term_matches.append(match)
-    return ProductMatch(candidate, name_words, brand_words, type_words, term_matches)
+    return ProductMatch(candidate, name_words, brand_words, type_words, term_matches, query_key)
 
 
 def match_words(term: Term, words: list[str]) -> TermMatch:
+    if term.is_initialism:
+        return match_initialism(term, words)
     if term.word in words:
         return TermMatch(EXACT_QUALITY, (term.word,))
     best_match = NO_MATCH
     for word in words:
         if (quality := get_word_quality(term, word)) > best_match.quality:
             best_match = TermMatch(quality, (word,), is_correction=quality <= CORRECTION_QUALITY)
-    if best_match.quality < EQUIVALENT_QUALITY and term.word.startswith(tuple(words)):
-        for start, end in combinations(range(len(words) + 1), 2):
-            if end - start <= MAX_JOINED_WORD_COUNT and "".join(words[start:end]) == term.word:
-                return TermMatch(EQUIVALENT_QUALITY, tuple(words[start:end]))
+    if best_match.quality < EQUIVALENT_QUALITY and (run := find_word_run(term, words)):
+        return TermMatch(EQUIVALENT_QUALITY, run)
     return best_match
+
+
+def match_initialism(term: Term, words: list[str]) -> TermMatch:
+    """Prefers separate initials: "m&s" means "M&S" rather than the "ms" of "M&M's"."""
+    if run := find_word_run(term, [word for word in words if word != "and"]):
+        return TermMatch(EXACT_QUALITY, run)
+    joined_word = next((word for word in words if word in term.equivalents), None)
+    return TermMatch(SYNONYM_QUALITY, (joined_word,)) if joined_word else NO_MATCH
+
+
+def find_word_run(term: Term, words: list[str]) -> tuple[str, ...]:
+    """Returns the consecutive `words` that spell `term` when joined: "kit", "kat" for "kitkat"."""
+    for start, first_word in enumerate(words):
+        if term.word.startswith(first_word):
+            for end in range(start + 2, min(start + MAX_JOINED_WORD_COUNT, len(words)) + 1):
+                if "".join(words[start:end]) in term.equivalents:
+                    return tuple(words[start:end])
+    return ()
 
 
 def match_brand(term: Term, brand_words: list[str]) -> TermMatch:
@@ -98,4 +131,4 @@ def get_word_quality(term: Term, word: str) -> float:
         return PREFIX_QUALITY
     if word in term.corrections:
         return CORRECTION_QUALITY
-    return CORRECTED_PREFIX_QUALITY if word.startswith(term.corrections) else 0
+    return CORRECTED_PREFIX_QUALITY if word.startswith(term.corrected_prefixes) else 0

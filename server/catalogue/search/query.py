@@ -5,7 +5,9 @@ from dataclasses import dataclass, replace
 from catalogue.search.indexing import MAX_PREFIX_LENGTH, get_prefix_lexeme, get_whole_word_lexeme
 from catalogue.search.spelling import get_inflections, get_regional_spellings, get_synonyms
 from catalogue.search.text import find_filler_indexes
-from catalogue.search.vocabulary import split_joined_words
+from catalogue.search.vocabulary import Corrections, split_joined_words
+
+MAX_SHORT_WORD_LENGTH = 2
 
 
 @dataclass(frozen=True)
@@ -13,17 +15,19 @@ class Term:
     """A query word with every form that satisfies it."""
 
     word: str
-    is_required: bool
+    is_required: bool = True
+    is_initialism: bool = False
     # Forms that match a whole word.
-    equivalents: frozenset[str]
-    synonyms: frozenset[str]
+    equivalents: frozenset[str] = frozenset()
+    synonyms: frozenset[str] = frozenset()
+    corrections: frozenset[str] = frozenset()
     # Forms that match the start of a word.
-    prefixes: tuple[str, ...]
-    corrections: tuple[str, ...]
+    prefixes: tuple[str, ...] = ()
+    corrected_prefixes: tuple[str, ...] = ()
     # The word joined with its neighbours: "kitkat" for both terms of "kit kat".
-    joined_forms: tuple[str, ...]
+    joined_forms: tuple[str, ...] = ()
     # The word split up: "kit" and "kat" for "kitkat".
-    parts: tuple[str, ...]
+    parts: tuple[str, ...] = ()
 
 
 def create_terms(words: list[str]) -> list[Term]:
@@ -33,8 +37,9 @@ def create_terms(words: list[str]) -> list[Term]:
     terms = []
     for index, word in enumerate(words):
         spellings = get_regional_spellings(word)
-        # Before the last word, "c" in "vitamin c serum" and "2" in "2 milk" are complete.
-        is_complete = index < len(words) - 1 and (len(word) == 1 or word.isdigit())
+        # Before the last word, "dr" in "dr pepper" and "100" in "100 juice" are complete.
+        is_short = len(word) <= MAX_SHORT_WORD_LENGTH
+        is_complete = index < len(words) - 1 and (is_short or word.isdigit())
         terms.append(
             Term(
                 word=word,
@@ -42,7 +47,6 @@ def create_terms(words: list[str]) -> list[Term]:
                 equivalents=frozenset(spellings.union(*map(get_inflections, spellings))),
                 synonyms=frozenset(get_synonyms(word)),
                 prefixes=() if is_complete else tuple(sorted(spellings)),
-                corrections=(),
                 joined_forms=create_joined_forms(words, index),
                 parts=tuple(splits.get(word, ())),
             )
@@ -56,8 +60,18 @@ def create_joined_forms(words: list[str], index: int) -> tuple[str, ...]:
     return tuple(sorted({"".join(run) for run in word_runs if len(run) > 1}))
 
 
-def add_corrections(terms: list[Term], corrections: dict[str, list[str]]) -> list[Term]:
-    return [replace(term, corrections=tuple(corrections.get(term.word, ()))) for term in terms]
+def add_corrections(terms: list[Term], corrections: dict[str, Corrections]) -> list[Term]:
+    corrected_terms = []
+    for term in terms:
+        words, are_prefixes = corrections.get(term.word, Corrections([], are_prefixes=False))
+        corrected_terms.append(
+            replace(
+                term,
+                corrections=frozenset(words).union(*map(get_inflections, words)),
+                corrected_prefixes=tuple(words) if are_prefixes else (),
+            )
+        )
+    return corrected_terms
 
 
 def format_tsquery(terms: list[Term]) -> str:
@@ -66,16 +80,23 @@ def format_tsquery(terms: list[Term]) -> str:
 
 
 def format_term(term: Term) -> str:
-    whole_words = {
-        word for word in term.equivalents | term.synonyms if not word.startswith(term.prefixes)
-    }
-    lexemes = {*map(get_prefix_lexeme, term.prefixes + term.corrections)}
-    lexemes.update(map(get_whole_word_lexeme, whole_words))
+    prefixes = term.prefixes + term.corrected_prefixes
+    whole_words = term.equivalents | term.synonyms | term.corrections
+    lexemes = {*map(get_prefix_lexeme, prefixes)}
+    lexemes.update(
+        get_whole_word_lexeme(word) for word in whole_words if not word.startswith(prefixes)
+    )
     # A truncated joined form could equal its first word, and so satisfy the second by itself.
     lexemes.update(
         form if len(form) <= MAX_PREFIX_LENGTH else get_whole_word_lexeme(form)
         for form in term.joined_forms
     )
     if term.parts:
-        lexemes.add(" & ".join(map(get_whole_word_lexeme, term.parts)))
+        lexemes.add(format_parts(term.parts))
+    if term.is_initialism:
+        lexemes.add(format_parts((*term.parts[:-1], f"{term.parts[-1]}s")))
     return " | ".join(sorted(lexemes))
+
+
+def format_parts(parts: tuple[str, ...]) -> str:
+    return " & ".join(map(get_whole_word_lexeme, parts))

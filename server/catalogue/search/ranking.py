@@ -5,9 +5,9 @@ import uuid
 from itertools import pairwise
 
 from catalogue.search.candidates import Candidate
-from catalogue.search.matching import EQUIVALENT_QUALITY, ProductMatch, match_product
+from catalogue.search.matching import ProductMatch, match_product
 from catalogue.search.query import Term
-from catalogue.search.text import create_name_key, remove_filler, split_words
+from catalogue.search.text import create_name_key, remove_filler
 
 QUALITY_WEIGHT = 10.0
 COVERAGE_WEIGHT = 4.0
@@ -21,31 +21,19 @@ BROKEN_CLAIM_PENALTY = 20.0
 
 
 def rank_candidates(candidates: list[Candidate], terms: list[Term]) -> list[ProductMatch]:
-    matches = [match for candidate in candidates if (match := match_product(candidate, terms))]
-    name_key = create_name_key([term.word for term in terms])
-    is_brand_query = any(create_name_key(match.brand_words) == name_key for match in matches)
+    query_key = create_name_key([term.word for term in terms])
+    matches = [
+        match for candidate in candidates if (match := match_product(candidate, terms, query_key))
+    ]
+    is_brand_query = any(create_name_key(match.brand_words) == query_key for match in matches)
 
     def get_sort_key(match: ProductMatch) -> tuple[bool, float, uuid.UUID]:
         # Contributors often enter a brand as the name and leave the brand empty.
         if is_brand_query and not match.brand_words and not match.is_starter:
             return True, COVERAGE_WEIGHT - calculate_relevance(match), match.candidate.id
-        return not is_exact_name(match, name_key), -calculate_relevance(match), match.candidate.id
+        return not match.is_exact_name, -calculate_relevance(match), match.candidate.id
 
     return sorted(matches, key=get_sort_key)
-
-
-def is_exact_name(match: ProductMatch, name_key: str) -> bool:
-    """The query may add the brand, or use a plural or regional spelling: "egg" for "Eggs"."""
-    if create_name_key(match.name_words) == name_key:
-        return True
-    # A starter product gives its other name in brackets: "Skimmed milk (skim milk)".
-    names = match.candidate.name.split("(") if match.is_starter else []
-    if any(create_name_key(split_words(name)) == name_key for name in names):
-        return True
-    name, brand = match.name_words, match.brand_words
-    return match.matched_words in (name, brand + name, name + brand) and all(
-        term_match.quality >= EQUIVALENT_QUALITY for term_match in match.term_matches
-    )
 
 
 def calculate_relevance(match: ProductMatch) -> float:

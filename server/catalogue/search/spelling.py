@@ -27,23 +27,40 @@ REGIONAL_SPELLINGS = (
     ("yoghurt", "yogurt"),
 )
 SYNONYMS = (
+    ("acne", "spot"),
     ("aubergine", "eggplant"),
     ("barbecue", "bbq"),
     ("beetroot", "beet"),
+    ("canned", "tinned"),
     ("coke", "cola"),
     ("coriander", "cilantro"),
     ("courgette", "zucchini"),
     ("crisps", "chips"),
+    ("doctor", "dr"),
+    ("factor", "spf"),
+    ("fizzy", "sparkling"),
+    ("mayo", "mayonnaise"),
     ("porridge", "oatmeal"),
     ("prawn", "shrimp"),
+    ("saint", "st"),
     ("skimmed", "skim"),
     ("soya", "soy"),
     ("suncream", "sunscreen"),
     ("sunblock", "sunscreen"),
     ("wholemeal", "wholewheat"),
 )
+# Everyday phrases and the catalogue's words for them.
+PHRASE_REPLACEMENTS = {
+    "face cream": "moisturiser",
+    "face wash": "cleanser",
+    "full fat milk": "whole milk",
+    "sun cream": "sunscreen",
+    "sun lotion": "sunscreen",
+}
 ISE_SUFFIX_PATTERN = re.compile(r"(?<=\w{4}[iy])[sz](?=(e[drs]?|ers|ing?|at\w*)$)|(?<=\w{6}i)[sz]$")
 MIN_INFLECTED_LENGTH = 3
+# Up to this length, replacing the first letter gives an unrelated word: "jart" is not "tart".
+MAX_SHORT_TYPO_LENGTH = 4
 
 
 def get_regional_spellings(word: str) -> set[str]:
@@ -79,6 +96,13 @@ def get_synonyms(word: str) -> set[str]:
     return synonyms.union(*map(get_inflections, synonyms)) - forms
 
 
+def replace_phrases(words: list[str]) -> list[str]:
+    text = f" {' '.join(words)} "
+    for phrase, replacement in PHRASE_REPLACEMENTS.items():
+        text = text.replace(f" {phrase} ", f" {replacement} ")
+    return text.split()
+
+
 def create_typo_variants(word: str) -> set[str]:
     """Returns the strings that are one deletion, transposition, substitution or insertion away."""
     alphabet = set(string.ascii_lowercase + word)
@@ -89,4 +113,6 @@ def create_typo_variants(word: str) -> set[str]:
         variants.add(head + tail[1:2] + tail[:1] + tail[2:])
         variants.update(head + letter + tail[1:] for letter in alphabet)
         variants.update(head + letter + tail for letter in alphabet)
+    if len(word) <= MAX_SHORT_TYPO_LENGTH:
+        variants -= {letter + word[1:] for letter in ("", *alphabet)}
     return variants - {word}

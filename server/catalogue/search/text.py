@@ -15,7 +15,7 @@ CHARACTER_REPLACEMENTS = str.maketrans(
 STOP_WORDS = frozenset({"and", "for", "n", "of", "the", "with"})
 UNITS = ("cl", "fl", "g", "gr", "kg", "l", "lb", "ml", "oz")
 
-QUANTITY_PATTERN = re.compile(rf"[0-9]+({'|'.join(UNITS)})")
+QUANTITY_PATTERN = re.compile(rf"[0-9]+({'|'.join(UNITS)}|x)|x[0-9]+")
 WORD_PATTERN = re.compile(r"[^\W_]+")
 ELIDED_WORD_PATTERN = re.compile(r"\b[dlo]'([^\W_]+)")
 

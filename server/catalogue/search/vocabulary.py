@@ -4,6 +4,7 @@ import math
 from collections import Counter
 from collections.abc import Iterable
 from itertools import combinations
+from typing import NamedTuple
 
 from django.db import connection
 from django.db.models import F
@@ -28,6 +29,13 @@ COUNT_PREFIXES_SQL = """
 """
 
 
+class Corrections(NamedTuple):
+    # Catalogue words one edit away, most frequent first.
+    words: list[str]
+    # True when the typed word may be unfinished, so that `words` also match the start of a word.
+    are_prefixes: bool
+
+
 def count_words(words: Iterable[str]) -> Counter[str]:
     rows = SearchWord.objects.filter(AnyOf(F("word"), sorted(words)), product_count__gt=0)
     return Counter(dict(rows.values_list("word", "product_count")))
@@ -50,9 +58,12 @@ def split_joined_words(words: list[str]) -> dict[str, list[str]]:
 
 
 def find_best_split(word: str, counts: Counter[str]) -> list[str]:
+    # A single letter is a part only beside a digit: "a1" for "A.1.".
+    min_part_length = MIN_PART_LENGTH if word.isalpha() else 1
+
     def is_probable(part: str) -> bool:
         is_frequent = counts[part] * DOMINANCE_RATIO > counts[word]
-        return part.isdigit() or (len(part) >= MIN_PART_LENGTH and is_frequent and part != word)
+        return part.isdigit() or (len(part) >= min_part_length and is_frequent and part != word)
 
     def get_cost(parts: list[str]) -> tuple[int, int]:
         return len(parts), -math.prod(counts[part] or 1 for part in parts)
@@ -69,8 +80,8 @@ def find_best_split(word: str, counts: Counter[str]) -> list[str]:
     return best_split_by_end.get(len(word), [])
 
 
-def find_corrections(words: list[str], has_matches: bool) -> dict[str, list[str]]:
-    """Maps each word that may be a typo to catalogue words one edit away, most frequent first.
+def find_corrections(words: list[str], has_matches: bool) -> dict[str, Corrections]:
+    """Maps each word that may be a typo to its corrections.
 
     With `has_matches`, a correction must dominate its word.
     """
@@ -92,11 +103,16 @@ def find_corrections(words: list[str], has_matches: bool) -> dict[str, list[str]
     corrections = {}
     for word, variants in variants_by_word.items():
         min_count = max(frequencies[word], 1) * DOMINANCE_RATIO if has_matches else 1
-        matches = [
-            item for item, count in counts.most_common() if item in variants and count >= min_count
+        frequent_variants = [
+            variant
+            for variant, count in counts.most_common()
+            if variant in variants and count >= min_count
         ]
-        if matches:
-            corrections[word] = matches[:MAX_CORRECTIONS_PER_WORD]
+        if frequent_variants:
+            are_prefixes = word == words[-1] and not frequencies[word]
+            corrections[word] = Corrections(
+                frequent_variants[:MAX_CORRECTIONS_PER_WORD], are_prefixes
+            )
     return corrections
 
 

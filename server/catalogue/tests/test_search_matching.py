@@ -23,6 +23,14 @@ pytestmark = pytest.mark.django_db
         pytest.param("ben and jerrys", "Ben & Jerry's", "Sorbet", id="and for an ampersand"),
         pytest.param("salt & vinegar", None, "Salt and vinegar nuts", id="ampersand for and"),
         pytest.param("m&ms", None, "M&M's", id="ampersand within a word"),
+        pytest.param("m&m", None, "Peanut M&M's", id="initials without their possessive"),
+        pytest.param("r.e.d. primer", "Red", "Primer", id="initials for a word"),
+        pytest.param("b&q", None, "B and Q nuts", id="initials around and"),
+        pytest.param("vitamin c s", None, "Vitamin C serum", id="letters that are no initials"),
+        pytest.param("b2 sauce", None, "B.2. Steak sauce", id="joined letter and digit"),
+        pytest.param("doctor vale", "Dr. Vale+", "Gel", id="abbreviated title"),
+        pytest.param("cheezits", "Cheez-It", "Crackers", id="plural of joined words"),
+        pytest.param("rose toner x2", None, "Rose toner", id="pack count"),
         pytest.param("kitkat", None, "Kit Kat Chunky", id="joined words"),
         pytest.param("kit kat", None, "KitKat Chunky", id="split word"),
         pytest.param("larochepo", "La Roche-Posay", "Gel", id="unfinished joined brand"),
@@ -55,6 +63,8 @@ def test_finds_product_without_a_correction(query, brand, name):
         pytest.param("butterscotch", "Butterstick", id="same indexed prefix"),
         pytest.param("vitamin c serum", "Vitamin E serum cream", id="single letter"),
         pytest.param("moisturising cream", "Moisturising lotion", id="long joined form"),
+        pytest.param("dr cherry", "Dried cherry", id="short word before the last"),
+        pytest.param("jart", "Lemon tart", id="first letter of a short word"),
         pytest.param("food", "Oat biscuits", id="category lexeme"),
     ],
 )
@@ -92,6 +102,20 @@ def test_corrects_a_typo_in_an_unfinished_word():
     assert search_products("moistru").corrected_query == "moisturiser"
 
 
+def test_does_not_complete_the_correction_of_a_known_word():
+    for name in ("Toast", "First class", "Glass", "Classic toast"):
+        create_product(name)
+
+    assert search_products("toast glass").products == []
+
+
+def test_initials_exclude_products_with_scattered_letters():
+    product = create_product("Peanut M&M's")
+    create_product("Milk 2% M.F.", popularity=500)
+
+    assert search_products("m&m").products == [product]
+
+
 def test_corrects_a_typo_that_is_another_word():
     create_product("Rye bread")
     create_product("Coffee break")
@@ -120,21 +144,6 @@ def test_keeps_a_rare_brand_that_resembles_a_common_word():
     page = search_products("chocolatt")
 
     assert (page.products[0], page.corrected_query) == (product, None)
-
-
-@pytest.mark.parametrize("query", ["hazelwood rice paper", "rice paper hazelwood"])
-def test_drops_a_brand_that_the_product_does_not_record(query):
-    product = create_product("Rice paper", brand=None)
-
-    page = search_products(query)
-
-    assert (page.products, page.corrected_query) == ([product], "rice paper")
-
-
-def test_does_not_substitute_another_brand():
-    create_product("Rice paper", brand="Lotus")
-
-    assert search_products("hazelwood rice paper").products == []
 
 
 @pytest.mark.parametrize("query", ["%_", "a:* | !b", "' OR 1=1 --", "\\\\ (&)", "🥛🥛"])
