@@ -14,6 +14,8 @@ from catalogue.importing.rows import DumpRow, JsonObject
 from catalogue.models import DataSource
 
 DETECTION_LENGTH = 200
+USDA_JSON_PATTERN = re.compile(r'\{\s*"(\w+Foods)"')
+JSON_NAME_PATTERN = re.compile(r"\.jsonl?(\.gz)?$", re.IGNORECASE)
 
 
 class DumpReader(NamedTuple):
@@ -32,7 +34,9 @@ def create_reader(dump: Dump) -> DumpReader:
         prefix = file.read(DETECTION_LENGTH).lstrip()
     if not prefix:
         raise DumpError(f"{dump.name} is empty")
-    if re.match(r'\{\s*"BrandedFoods"', prefix):
+    if match := USDA_JSON_PATTERN.match(prefix):
+        if match[1] != "BrandedFoods":
+            raise DumpError(f"{dump.name} is USDA's {match[1]} download; import Branded Foods")
         return DumpReader(usda.read_json_documents(dump), usda.parse_document)
     if re.match(r'"?fdc_id\b', prefix):
         return create_usda_csv_reader(dump.storage, posixpath.dirname(dump.name))
@@ -40,6 +44,11 @@ def create_reader(dump: Dump) -> DumpReader:
     parse_document = partial(open_facts.parse_document, default_source=get_default_source(dump))
     if prefix.startswith("{"):
         return DumpReader(open_facts.read_jsonl_documents(dump), parse_document)
+    if JSON_NAME_PATTERN.search(dump.name) and "\t" not in prefix:
+        raise DumpError(
+            f"{dump.name} must be UTF-8 and hold one JSON object per line, or USDA's BrandedFoods "
+            f"object; it starts with {prefix[:20]!a}"
+        )
     return DumpReader(open_facts.read_csv_documents(dump), parse_document)
 
 

@@ -97,7 +97,7 @@ def parse_document(document: JsonObject, default_source: DataSource) -> DumpRow:
 
 
 def get_data_source(document: JsonObject, default_source: DataSource) -> DataSource:
-    if product_type := get_text(document, "product_type"):
+    if product_type := get_text(document, "product_type").lower():
         if product_type not in SOURCES_BY_PRODUCT_TYPE:
             raise InvalidRowError(SkipReason.OUT_OF_SCOPE)
         return SOURCES_BY_PRODUCT_TYPE[product_type]
@@ -151,13 +151,13 @@ def get_nutrient_amounts(document: JsonObject) -> JsonObject:
     nutrient_set = get_object(get_object(document, "nutrition"), "aggregated_set")
     if not nutrient_set:
         return get_object(document, "nutriments") or document
-    is_prepared = nutrient_set.get("preparation") == "prepared"
-    if is_prepared or nutrient_set.get("per") not in ("100g", "100ml"):
+    is_prepared = get_text(nutrient_set, "preparation").lower() == "prepared"
+    if is_prepared or get_text(nutrient_set, "per").lower() not in ("100g", "100ml"):
         return {}
     return {
         f"{name}_100g": nutrient.get("value")
         for name, nutrient in get_object(nutrient_set, "nutrients").items()
-        if isinstance(nutrient, dict) and nutrient.get("source") != "estimate"
+        if isinstance(nutrient, dict) and get_text(nutrient, "source").lower() != "estimate"
     }
 
 

@@ -1,5 +1,6 @@
 """Reads USDA FoodData Central's Branded Foods in the shape of its JSON download."""
 
+import codecs
 import re
 from collections.abc import Iterator
 from datetime import UTC, datetime
@@ -35,6 +36,9 @@ COMPANY_SUFFIX_PATTERN = re.compile(
 
 def read_json_documents(dump: Dump) -> Iterator[JsonObject | None]:
     with dump.open_binary() as file:
+        # ijson reads bytes and rejects a byte order mark.
+        if file.read(len(codecs.BOM_UTF8)) != codecs.BOM_UTF8:
+            file.seek(0)
         try:
             for document in ijson.items(file, "BrandedFoods.item", use_float=True):
                 yield document if isinstance(document, dict) else None

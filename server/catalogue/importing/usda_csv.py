@@ -4,7 +4,7 @@ import csv
 import posixpath
 import sqlite3
 from collections.abc import Iterator, Sequence
-from itertools import filterfalse
+from itertools import filterfalse, repeat
 from operator import itemgetter
 
 from django.core.files.storage import Storage
@@ -55,7 +55,8 @@ def read_csv_documents(storage: Storage, directory: str) -> Iterator[JsonObject 
     # The files are not sorted by fdc_id and are too large to index in memory.
     with open_temporary_database() as database:
         index_foods(database, foods)
-        index_nutrients(database, nutrients)
+        malformed_count = index_nutrients(database, nutrients)
+        yield from repeat(None, malformed_count)
         for cells in read_columns(products, list(JSON_KEYS_BY_COLUMN)):
             yield None if cells is None else create_document(database, cells)
 
@@ -67,16 +68,30 @@ def index_foods(database: sqlite3.Connection, dump: Dump) -> None:
     database.execute("CREATE INDEX food_index ON food (fdc_id)")
 
 
-def index_nutrients(database: sqlite3.Connection, dump: Dump) -> None:
-    # Most rows hold other nutrients, so they are dropped before they are cleaned.
-    rows = (
-        clean_cells(NUTRIENT_COLUMNS, cells)
-        for cells in read_raw_columns(dump, NUTRIENT_COLUMNS)
-        if cells and normalize_id(cells[1].strip()) in NUTRIENT_IDS
-    )
+def index_nutrients(database: sqlite3.Connection, dump: Dump) -> int:
+    """Returns the number of malformed rows, each of which may leave a product without sugars."""
+    malformed_count = 0
+
+    def read_used_rows() -> Iterator[list[str]]:
+        nonlocal malformed_count
+        for cells in read_raw_columns(dump, NUTRIENT_COLUMNS):
+            # Most rows hold other nutrients, so they are dropped before they are cleaned.
+            if cells and normalize_id(cells[1].strip()) not in NUTRIENT_IDS:
+                continue
+            if cells and (row := clean_cells(NUTRIENT_COLUMNS, cells)):
+                yield row
+            else:
+                malformed_count += 1
+
     database.execute("CREATE TABLE nutrient (fdc_id, nutrient_id, amount)")
-    database.executemany("INSERT INTO nutrient VALUES (?, ?, ?)", filter(None, rows))
+    cursor = database.executemany("INSERT INTO nutrient VALUES (?, ?, ?)", read_used_rows())
+    if cursor.rowcount < 1:
+        raise DumpError(
+            f"{dump.name} has no row with a nutrient_id of sugars, carbohydrate or fibre "
+            f"({', '.join(sorted(NUTRIENT_IDS))})"
+        )
     database.execute("CREATE INDEX nutrient_index ON nutrient (fdc_id)")
+    return malformed_count
 
 
 def create_document(database: sqlite3.Connection, cells: list[str]) -> JsonObject:

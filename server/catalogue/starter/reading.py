@@ -1,10 +1,12 @@
 """Reads the starter and sample product lists. docs/catalogue.md describes their columns."""
 
 import csv
+import io
 from pathlib import Path
 
 from catalogue.barcodes import normalize_barcode
 from catalogue.importing.glycemic_index import load_glycemic_references
+from catalogue.importing.text import clean_line
 from catalogue.models import Category
 from catalogue.records import ProductRecord
 
@@ -18,11 +20,12 @@ class ProductListError(Exception):
 
 def read_product_list(path: Path, data_source: str) -> list[ProductRecord]:
     try:
-        lines = path.read_text(encoding="utf-8-sig").splitlines()
+        text = path.read_text(encoding="utf-8-sig")
     except (OSError, UnicodeDecodeError) as error:
         raise ProductListError(f"cannot read {path} as UTF-8 text: {error}") from error
-    reader = csv.DictReader(lines, restval="")
-    if not set(REQUIRED_COLUMNS).issubset(reader.fieldnames or ()):
+    reader = csv.DictReader(io.StringIO(text), restval="", skipinitialspace=True)
+    reader.fieldnames = [column.strip().lower() for column in reader.fieldnames or ()]
+    if not set(REQUIRED_COLUMNS).issubset(reader.fieldnames):
         raise ProductListError(
             f"{path} must be comma-separated, with the columns {', '.join(REQUIRED_COLUMNS)}"
         )
@@ -35,7 +38,7 @@ def read_product_list(path: Path, data_source: str) -> list[ProductRecord]:
 def create_record(row: dict[str, str], data_source: str) -> ProductRecord:
     if None in row:
         raise ValueError("row has more cells than the header; quote cells that contain commas")
-    row = {column: " ".join(value.split()) for column, value in row.items()}
+    row = {column: clean_line(value) for column, value in row.items()}
     for column in REQUIRED_COLUMNS:
         if not row[column]:
             raise ValueError(f"{column} must not be empty")
@@ -65,7 +68,10 @@ def parse_barcode(text: str) -> str | None:
 def parse_grams(row: dict[str, str], column: str) -> float | None:
     if not row.get(column):
         return None
-    grams = float(row[column])
+    try:
+        grams = float(row[column])
+    except ValueError:
+        raise ValueError(f"{column} must be a number; received {row[column]!r}") from None
     if not 0 <= grams <= 100:
         raise ValueError(f"{column} must be between 0 and 100; received {row[column]}")
     return grams

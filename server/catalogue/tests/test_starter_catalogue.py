@@ -69,6 +69,7 @@ def test_load_is_published_unless_carbohydrate_is_given(write_list, carbohydrate
     [
         ("Rice,grocery,rice,Rice", "'grocery' is not a valid Category"),
         ("Rice,food,rice,", "ingredients must not be empty"),
+        ("Rice,food,rice,Rice,n/a", "sugars_g must be a number; received 'n/a'"),
         ("Rice,food,rice,Rice,101", "sugars_g must be between 0 and 100"),
         ("Rice,food,rice,Rice,0,wild rice", "glycemic_reference 'wild rice'"),
         ("Rice,food,rice,Rice,0,basmati rice", "carbohydrate_g is required"),
@@ -79,6 +80,31 @@ def test_load_is_published_unless_carbohydrate_is_given(write_list, carbohydrate
 def test_command_names_line_of_invalid_row(db, write_list, line, expected_message):
     with pytest.raises(CommandError, match=f"line 2: {expected_message}"):
         call_command("load_starter_catalogue", samples=write_list(line))
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        pytest.param(
+            "Name,Category,Product_Type,Ingredients,Sugars_G\nWild rice,food,rice,Rice,1",
+            id="header case",
+        ),
+        pytest.param(
+            f'{HEADER.replace(",", ", ")}\nWild rice, food, rice, "Rice", 1',
+            id="spaces after commas",
+        ),
+        pytest.param(f'{HEADER}\n"Wild\nrice",food,rice,Rice,1', id="line break in a cell"),
+        pytest.param(f"{HEADER}\nWild rice\x00,food,rice,Rice,1", id="NUL"),
+        pytest.param(f"{HEADER}\n  \nWild rice,food,rice,Rice,1", id="line of spaces"),
+    ],
+)
+def test_reads_resaved_list(tmp_path, text):
+    path = tmp_path / "products.csv"
+    path.write_text(text, encoding="utf-8")
+
+    [record] = read_product_list(path, DataSource.SAMPLE)
+
+    assert (record.name, record.ingredients_text, record.sugars_g) == ("Wild rice", "Rice", 1)
 
 
 def test_command_is_idempotent(db, starter_records):

@@ -50,6 +50,7 @@ def test_uses_main_language_when_english_text_is_empty(import_jsonl):
         ({"nutriments": {"sugars": 3}}, None),
         ({"nutriments": {}, "nutrition": create_nutrition()}, 12),
         ({"nutrition": create_nutrition(per="100ml")}, 12),
+        ({"nutrition": create_nutrition(per="100G")}, 12),
         ({"nutrition": create_nutrition(per="serving")}, None),
         ({"nutrition": create_nutrition(preparation="prepared")}, None),
         ({"nutrition": create_nutrition(source="estimate")}, None),
@@ -61,8 +62,9 @@ def test_reads_labelled_sugars_per_100_g(import_jsonl, fields, expected_sugars):
     assert Product.objects.get().sugars_g == expected_sugars
 
 
-def test_detects_open_beauty_facts_by_product_type(import_jsonl):
-    import_jsonl(create_open_facts_row(product_type="beauty"))
+@pytest.mark.parametrize("product_type", ["beauty", "Beauty"])
+def test_detects_open_beauty_facts_by_product_type(import_jsonl, product_type):
+    import_jsonl(create_open_facts_row(product_type=product_type))
 
     assert Product.objects.get().data_source == "open_beauty_facts"
 

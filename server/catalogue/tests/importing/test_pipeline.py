@@ -90,6 +90,9 @@ def test_rejects_file_that_ends_inside_a_row(import_text, format_rows):
         ("photo.jpg", b"\xff\xd8\xff\xe0\x00", "is not a tab-separated"),
         ("plain.csv.gz", b"code\tproduct_name", "Not a gzipped file"),
         ("branded.zip", b"PK", "extract it"),
+        ("array.json", b'[{"code": "1"}]', "one JSON object per line.*starts with '\\[{"),
+        ("utf16.jsonl", '{"code": "1"}'.encode("utf-16"), "must be UTF-8"),
+        ("foundation.json", b'{"FoundationFoods": []}', "FoundationFoods download; import Branded"),
         ("other.jsonl", b'{"level": "info"}\n', "no importable product\n  no numeric code: 1"),
     ],
 )

@@ -48,6 +48,14 @@ def test_imports_json_download(import_text, indent):
     assert_cereal_is_stored()
 
 
+@pytest.mark.parametrize("file_name", ["branded.json", "branded.json.gz"])
+@pytest.mark.parametrize("prefix", ["", "\ufeff"])
+def test_imports_json_with_or_without_byte_order_mark(import_text, prefix, file_name):
+    import_text(prefix + json.dumps({"BrandedFoods": [JSON_RECORD]}), file_name)
+
+    assert_cereal_is_stored()
+
+
 def test_rejects_truncated_json(import_text):
     with pytest.raises(DumpError, match="truncated"):
         import_text(json.dumps({"BrandedFoods": [JSON_RECORD]})[:-2], "branded.json")
@@ -101,6 +109,18 @@ def test_joins_ids_saved_as_decimals(tmp_path):
 def test_rejects_ambiguous_date_in_csv_set(tmp_path):
     with pytest.raises(DumpError, match="invalid date: 1"):
         import_path(write_usda_set(tmp_path, [create_usda_row(publication_date="01/03/2024")]))
+
+
+def test_rejects_csv_set_without_nutrients(tmp_path):
+    with pytest.raises(DumpError, match=r"food_nutrient\.csv has no row with a nutrient_id"):
+        import_path(write_usda_set(tmp_path, [create_usda_row(nutrients={})]))
+
+
+def test_counts_malformed_nutrient_row(tmp_path):
+    path = write_usda_set(tmp_path, [create_usda_row()]) / "food_nutrient.csv"
+    path.write_text(path.read_text().replace('"20"', "20,5"))
+
+    assert import_path(tmp_path).skipped == {SkipReason.MALFORMED: 1}
 
 
 def test_names_missing_file_of_csv_set(tmp_path):
