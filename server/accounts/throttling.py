@@ -10,12 +10,12 @@ from rest_framework.settings import api_settings
 from rest_framework.throttling import BaseThrottle
 
 from accounts.models import RateLimitCounter
+from config.rates import parse_rate
 
 if TYPE_CHECKING:
     from rest_framework.views import APIView
 
 DEFAULT_SCOPE = "api"
-WINDOW_SECONDS = {"second": 1, "minute": 60, "hour": 3600, "day": 86400}
 # 20 bits: about 4,000 IPv4 addresses share each bucket, so a key cannot be reversed to an address.
 BUCKET_HEX_LENGTH = 5
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
@@ -39,8 +39,7 @@ class DatabaseRateThrottle(BaseThrottle):
 
     def allow_request(self, request: Request, view: "APIView") -> bool:
         scope = getattr(view, "throttle_scope", None) or DEFAULT_SCOPE
-        request_limit, period = str(api_settings.DEFAULT_THROTTLE_RATES[scope]).split("/")
-        window_seconds = WINDOW_SECONDS[period]
+        request_limit, window_seconds = parse_rate(str(api_settings.DEFAULT_THROTTLE_RATES[scope]))
         timestamp = timezone.now().timestamp()
         window_end = (int(timestamp) // window_seconds + 1) * window_seconds
         self.remaining_seconds = window_end - timestamp
@@ -51,7 +50,7 @@ class DatabaseRateThrottle(BaseThrottle):
             key=f"{window_key}:{digest.hexdigest()[:BUCKET_HEX_LENGTH]}",
             expires_at=datetime.fromtimestamp(window_end, UTC),
         )
-        return request_count <= int(request_limit)
+        return request_count <= request_limit
 
     def wait(self) -> float | None:
         return self.remaining_seconds

@@ -7,6 +7,8 @@ import django_stubs_ext
 import environ
 from django.conf import global_settings
 
+from config.rates import parse_rate
+
 # Makes Django's and DRF's generic classes subscriptable at run time.
 django_stubs_ext.monkeypatch()
 
@@ -67,6 +69,16 @@ SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
 CSRF_COOKIE_SECURE = True
 
+# A view selects a rate with `throttle_scope`; the default scope is "api".
+RATE_LIMITS = {
+    "sign_in": env.str("RATE_LIMIT_SIGN_IN", default="30/minute"),
+    "api": env.str("RATE_LIMIT_API", default="300/minute"),
+    "labels": env.str("RATE_LIMIT_LABELS", default="20/minute"),
+}
+# An invalid rate stops the server from starting, instead of failing every request.
+for rate in RATE_LIMITS.values():
+    parse_rate(rate)
+
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
@@ -74,12 +86,7 @@ REST_FRAMEWORK = {
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "config.schema.ApiSchema",
     "DEFAULT_THROTTLE_CLASSES": ["accounts.throttling.DatabaseRateThrottle"],
-    # A view selects a rate with `throttle_scope`; the default scope is "api".
-    "DEFAULT_THROTTLE_RATES": {
-        "sign_in": env.str("RATE_LIMIT_SIGN_IN", default="30/minute"),
-        "api": env.str("RATE_LIMIT_API", default="300/minute"),
-        "labels": env.str("RATE_LIMIT_LABELS", default="20/minute"),
-    },
+    "DEFAULT_THROTTLE_RATES": RATE_LIMITS,
     "EXCEPTION_HANDLER": "config.errors.handle_api_exception",
     "NUM_PROXIES": TRUSTED_PROXY_COUNT,
     "URL_FORMAT_OVERRIDE": None,

@@ -32,6 +32,15 @@ def test_server_refuses_to_start_without_a_secret_key():
     assert "DJANGO_SECRET_KEY" in result.stderr
 
 
+def test_server_refuses_to_start_with_an_invalid_rate_limit():
+    result = run_deployment_check(
+        DJANGO_SECRET_KEY=secrets.token_urlsafe(50), RATE_LIMIT_API="300/min"
+    )
+
+    assert result.returncode != 0
+    assert "such as 30/minute; received '300/min'" in result.stderr
+
+
 def test_migrations_match_the_models(db, capsys):
     call_command("makemigrations", "--check", "--dry-run")
 
