@@ -17,16 +17,12 @@ class BearerTokenAuthentication(TokenAuthentication):
         return super().authenticate_credentials(key)
 
 
-def get_user(request: Request) -> User:
-    return cast(User, request.user)
-
-
 def lock_user(request: Request) -> User:
     """Locks the user's row until the transaction ends, which orders writes and account deletion.
 
     Raises AuthenticationFailed if the account was deleted after the request was authenticated.
     """
-    user = User.objects.select_for_update().filter(id=get_user(request).id).first()
+    user = User.objects.select_for_update().filter(id=cast(User, request.user).id).first()
     if user is None:
         raise AuthenticationFailed("The account was deleted.")
     return user

@@ -108,9 +108,15 @@ def test_rejects_an_invalid_field(api_client, field, value):
     assert response.json()["detail"].startswith(field)
 
 
-def test_user_at_the_override_limit_can_edit_but_not_add(api_client, settings):
+def test_user_at_the_override_limit_can_edit(api_client, settings):
     settings.MAX_OVERRIDES_PER_USER = 1
     put_override(api_client)
 
     assert put_override(api_client, ingredients=["Rye"]).status_code == 200
+
+
+def test_user_at_the_override_limit_cannot_add(api_client, settings):
+    settings.MAX_OVERRIDES_PER_USER = 1
+    put_override(api_client)
+
     assert put_override(api_client, f"/products/{uuid.uuid4()}/override").status_code == 400
