@@ -8,6 +8,8 @@ import {
 import { expect, test } from './support/fixtures';
 
 const SCORE_LABEL = /^Score (100|\d\d?) out of 100/;
+// Several times the dwell after which a centred barcode is looked up.
+const FRAMING_DURATION_MS = 2000;
 
 function recordLookups(page) {
   const urls = [];
@@ -77,6 +79,34 @@ test('a barcode that stays in view is looked up once', async ({
 
   await expect(app.getText('Barcode in view')).toBeVisible();
   expect(lookups).toHaveLength(1);
+});
+
+test('a barcode beside the ingredients does not interrupt a label photo', async ({
+  app,
+  page,
+}) => {
+  const lookups = recordLookups(page);
+  await app.launch();
+  await pointCameraAt(page, 'Label beside a barcode');
+  await expect(app.getText('Barcode in view')).toBeVisible();
+  await page.waitForTimeout(FRAMING_DURATION_MS);
+
+  await app.pressButton('Take photo');
+
+  await expect(app.getText('Scanned label')).toBeVisible();
+  expect(lookups).toEqual([]);
+});
+
+test('a barcode beside the ingredients is looked up on request', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await pointCameraAt(page, 'Label beside a barcode');
+
+  await app.pressButton('Look it up');
+
+  await expect(app.getText('Barcode 2000000009995')).toBeVisible();
 });
 
 test('a label photo opens a scored product', async ({ app, page }) => {

@@ -4,18 +4,26 @@ import type { Photo } from './photo';
 export type CameraPermission =
   'undetermined' | 'granted' | 'denied' | 'unavailable';
 
+/** In points, relative to the preview's top left corner. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
 export interface CameraHandle {
   takePhoto(): Promise<Photo>;
-  /** `point` is relative to the preview's top left corner. */
-  focusAt(point: { x: number; y: number }): void;
+  focusAt(point: Point): void;
 }
 
 export interface CameraPreviewProps {
   ref: Ref<CameraHandle>;
   isActive: boolean;
   isTorchOn: boolean;
-  /** Called for every frame in which a code is visible. */
-  onBarcodeDetected(value: string): void;
+  /**
+   * Called for each code in every frame. `center` is undefined when the code's
+   * position cannot be converted to the preview's coordinates.
+   */
+  onBarcodeDetected(value: string, center?: Point): void;
   /** Called when no camera exists or the camera session fails. */
   onUnavailable(): void;
   /** Called when the torch fails to turn on, or the camera has none. */

@@ -4,7 +4,8 @@ import {
   type PhotoLibrary,
 } from '../../../src/platform/photo';
 import type { CameraScene, FakeCamera } from '../../standIns/fakeCamera';
-import { drawSample } from './drawSample';
+import { drawSample, getBarcodeCenter } from './drawSample';
+import { emitBarcodeFrames } from './emitBarcodeFrames';
 import {
   type CameraSample,
   type CameraSampleName,
@@ -28,12 +29,10 @@ function createPhoto(jpeg: Blob): Photo {
   };
 }
 
-async function createSampleScene(name: CameraSampleName): Promise<CameraScene> {
-  const sample: CameraSample = cameraSamples[name];
+async function createSampleScene(sample: CameraSample): Promise<CameraScene> {
   const jpeg = await encodeJpeg(await drawSample(sample));
   return {
     imageUri: URL.createObjectURL(jpeg),
-    barcode: sample.barcode,
     takePhoto: async () => createPhoto(jpeg),
   };
 }
@@ -43,10 +42,18 @@ export function createSampleSelector(
   camera: FakeCamera,
 ): (name: CameraSampleName) => Promise<void> {
   let lastSelection = Promise.resolve();
+  let stopBarcodeFrames: (() => void) | undefined;
+
+  async function showSample(sample: CameraSample): Promise<void> {
+    camera.scene.setState(await createSampleScene(sample), true);
+    stopBarcodeFrames?.();
+    stopBarcodeFrames = sample.barcode
+      ? emitBarcodeFrames(camera, sample.barcode, getBarcodeCenter(sample))
+      : undefined;
+  }
+
   return name => {
-    lastSelection = lastSelection.then(async () =>
-      camera.scene.setState(await createSampleScene(name), true),
-    );
+    lastSelection = lastSelection.then(() => showSample(cameraSamples[name]));
     return lastSelection;
   };
 }

@@ -1,3 +1,5 @@
+import type { Point } from '../../../src/platform/camera';
+
 /** The widths of the space, bar, space and bar that encode each digit. */
 const DIGIT_WIDTHS = [
   '3211',
@@ -45,10 +47,10 @@ function encodeEan13(barcode: string): number[] {
 export function drawBarcode(
   context: OffscreenCanvasRenderingContext2D,
   barcode: string,
-  centerX: number,
-  top: number,
+  center: Point,
 ): void {
-  let left = centerX - (MODULE_COUNT * MODULE_WIDTH) / 2;
+  const top = center.y - BAR_HEIGHT / 2;
+  let left = center.x - (MODULE_COUNT * MODULE_WIDTH) / 2;
   encodeEan13(barcode).forEach((moduleCount, index) => {
     if (index % 2 === 0) {
       context.fillRect(left, top, moduleCount * MODULE_WIDTH, BAR_HEIGHT);
@@ -56,5 +58,5 @@ export function drawBarcode(
     left += moduleCount * MODULE_WIDTH;
   });
   context.textAlign = 'center';
-  context.fillText(barcode, centerX, top + BAR_HEIGHT + 40);
+  context.fillText(barcode, center.x, top + BAR_HEIGHT + 40);
 }

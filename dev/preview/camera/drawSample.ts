@@ -1,11 +1,19 @@
+import type { Point } from '../../../src/platform/camera';
 import { drawBarcode } from './drawBarcode';
 import type { CameraSample } from './samples';
 
 const WIDTH = 1536;
 const HEIGHT = 2048;
+export const SAMPLE_SIZE = { width: WIDTH, height: HEIGHT };
 const BOTTLE = { left: 448, top: 450, width: 640, height: 1020 };
 const LABEL_FONT = '500 32px "Inter Variable"';
 const LINE_HEIGHT = 48;
+const FIRST_BASELINE_Y = 760;
+
+/** A barcode alone is under the viewfinder's centre; otherwise the text is. */
+export function getBarcodeCenter({ lines }: CameraSample): Point {
+  return { x: WIDTH / 2, y: lines ? 1180 : 920 };
+}
 
 function drawBottle(context: OffscreenCanvasRenderingContext2D): void {
   const backdrop = context.createRadialGradient(
@@ -37,11 +45,10 @@ function drawBottle(context: OffscreenCanvasRenderingContext2D): void {
 }
 
 /** Draws a bottle with the sample's print, or a bare wall when it has none. */
-export async function drawSample({
-  lines = [],
-  barcode,
-  filter = 'none',
-}: CameraSample): Promise<OffscreenCanvas> {
+export async function drawSample(
+  sample: CameraSample,
+): Promise<OffscreenCanvas> {
+  const { lines = [], barcode, filter = 'none' } = sample;
   await document.fonts.load(LABEL_FONT);
   const canvas = new OffscreenCanvas(WIDTH, HEIGHT);
   const context = canvas.getContext('2d')!;
@@ -54,17 +61,15 @@ export async function drawSample({
   drawBottle(context);
   context.fillStyle = '#26231e';
   context.font = LABEL_FONT;
-  const printTop = barcode && lines.length > 0 ? 620 : 760;
   lines.forEach((line, index) =>
-    context.fillText(line, BOTTLE.left + 44, printTop + index * LINE_HEIGHT),
+    context.fillText(
+      line,
+      BOTTLE.left + 44,
+      FIRST_BASELINE_Y + index * LINE_HEIGHT,
+    ),
   );
   if (barcode) {
-    drawBarcode(
-      context,
-      barcode,
-      WIDTH / 2,
-      printTop + lines.length * LINE_HEIGHT,
-    );
+    drawBarcode(context, barcode, getBarcodeCenter(sample));
   }
   context.filter = filter;
   context.drawImage(canvas, 0, 0);

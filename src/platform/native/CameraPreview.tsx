@@ -11,6 +11,7 @@ import {
   Camera,
   type CameraRef,
   CommonResolutions,
+  type Size,
   usePhotoOutput,
 } from 'react-native-vision-camera';
 import type { CameraPreviewProps } from '../camera';
@@ -27,7 +28,12 @@ export function CameraPreview({
 }: CameraPreviewProps): ReactElement {
   const cameraRef = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
-  const barcodeOutput = useBarcodeOutput(onBarcodeDetected);
+  const [previewSize, setPreviewSize] = useState<Size | null>(null);
+  const barcodeOutput = useBarcodeOutput({
+    cameraRef,
+    previewSize,
+    onDetected: onBarcodeDetected,
+  });
   const photoOutput = usePhotoOutput({
     containerFormat: 'jpeg',
     targetResolution: CommonResolutions.QHD_4_3,
@@ -73,7 +79,11 @@ export function CameraPreview({
       device="back"
       outputs={[photoOutput, barcodeOutput]}
       isActive={isActive}
+      // Barcode positions on Android depend on both of these values.
+      resizeMode="cover"
+      orientationSource="interface"
       enableNativeZoomGesture
+      onLayout={event => setPreviewSize(event.nativeEvent.layout)}
       onStarted={() => setIsRunning(true)}
       onStopped={() => setIsRunning(false)}
       onError={onUnavailable}

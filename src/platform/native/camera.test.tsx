@@ -8,7 +8,9 @@ import {
 import type { CameraPreviewProps } from '../camera';
 import { createCamera } from './camera';
 
+const BARCODE = '5012345678900';
 const mockSetTorchMode = jest.fn();
+const mockConvertCoordinates = jest.fn();
 
 jest.mock('react-native-fs', () => ({}));
 jest.mock('react-native-permissions', () => ({
@@ -18,7 +20,10 @@ jest.mock('react-native-permissions', () => ({
 }));
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(({ ref }) => {
-    ref.current = { controller: { setTorchMode: mockSetTorchMode } };
+    ref.current = {
+      controller: { setTorchMode: mockSetTorchMode },
+      convertScannedObjectCoordinatesToViewCoordinates: mockConvertCoordinates,
+    };
     return null;
   }),
   CommonResolutions: {},
@@ -48,7 +53,16 @@ async function startSession() {
   await act(async () => cameraProps.onStarted?.());
 }
 
-beforeEach(() => mockSetTorchMode.mockReset().mockResolvedValue(undefined));
+function scanObjects(objects: object[]) {
+  jest
+    .mocked(useObjectOutput)
+    .mock.lastCall?.[0].onObjectsScanned?.(objects as never);
+}
+
+beforeEach(() => {
+  mockSetTorchMode.mockReset().mockResolvedValue(undefined);
+  mockConvertCoordinates.mockReset();
+});
 
 describe('camera permission', () => {
   it.each([
@@ -76,21 +90,34 @@ describe('camera permission', () => {
 });
 
 describe('camera preview', () => {
-  it('reports each scanned code that has a value', async () => {
+  it('reports a code with its centre in the preview', async () => {
+    mockConvertCoordinates.mockReturnValue({
+      boundingBox: { x: 100, y: 300, width: 200, height: 80 },
+    });
     const { onBarcodeDetected } = await renderPreview();
-    const objects = [
-      { value: '5012345678900' },
-      { value: undefined },
-      { faceID: 1 },
-    ];
 
-    jest
-      .mocked(useObjectOutput)
-      .mock.lastCall?.[0].onObjectsScanned?.(objects as never);
+    scanObjects([{ value: BARCODE }]);
 
-    expect(jest.mocked(onBarcodeDetected).mock.calls).toEqual([
-      ['5012345678900'],
-    ]);
+    expect(onBarcodeDetected).toHaveBeenCalledWith(BARCODE, { x: 200, y: 340 });
+  });
+
+  it('reports a code without a centre when the conversion fails', async () => {
+    mockConvertCoordinates.mockImplementation(() => {
+      throw new Error("PreviewView isn't ready yet!");
+    });
+    const { onBarcodeDetected } = await renderPreview();
+
+    scanObjects([{ value: BARCODE }]);
+
+    expect(onBarcodeDetected).toHaveBeenCalledWith(BARCODE, undefined);
+  });
+
+  it('skips an object without a value', async () => {
+    const { onBarcodeDetected } = await renderPreview();
+
+    scanObjects([{ value: undefined }, { faceID: 1 }]);
+
+    expect(onBarcodeDetected).not.toHaveBeenCalled();
   });
 
   it('sets the torch only after the session starts', async () => {

@@ -11,6 +11,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { sizes, spacing } from '../../../theme/dimensions';
 import { useTheme } from '../../../theme/useTheme';
 import { cameraColors } from '../cameraColors';
+import type { ViewfinderLayoutHandlers } from '../hooks/useViewfinderBounds';
 import { Viewfinder } from './Viewfinder';
 
 export interface CameraInstructions {
@@ -20,7 +21,8 @@ export interface CameraInstructions {
 
 interface CameraOverlayProps {
   instructions: CameraInstructions;
-  hasBarcode: boolean;
+  isLookingUp: boolean;
+  viewfinderHandlers: ViewfinderLayoutHandlers;
   hint: ReactNode;
   controls: ReactNode;
   onBack?(): void;
@@ -29,7 +31,8 @@ interface CameraOverlayProps {
 /** Lays out everything above the camera image. Taps on empty areas pass through. */
 export function CameraOverlay({
   instructions,
-  hasBarcode,
+  isLookingUp,
+  viewfinderHandlers,
   hint,
   controls,
   onBack,
@@ -53,7 +56,7 @@ export function CameraOverlay({
           </View>
         )}
       </View>
-      <View style={styles.body}>
+      <View onLayout={viewfinderHandlers.onParentLayout} style={styles.body}>
         <View style={styles.instructions}>
           <ThemedText role="heading" variant="heading" isCentered>
             {instructions.title}
@@ -66,7 +69,10 @@ export function CameraOverlay({
             {instructions.subtitle}
           </ThemedText>
         </View>
-        <Viewfinder color={hasBarcode ? colors.accent : cameraColors.content} />
+        <Viewfinder
+          color={isLookingUp ? colors.accent : cameraColors.content}
+          onLayout={viewfinderHandlers.onLayout}
+        />
         <View style={styles.hint}>{hint}</View>
       </View>
       <View style={styles.controls}>{controls}</View>

@@ -6,6 +6,7 @@ import type { CameraHandle } from '../../../platform/camera';
 import { cameraColors } from '../cameraColors';
 import { useBarcodeDetection } from '../hooks/useBarcodeDetection';
 import type { ScanMode } from '../hooks/useScanNavigation';
+import { useViewfinderBounds } from '../hooks/useViewfinderBounds';
 import type { ScanEvent, ScanState } from '../scanMachine';
 import { CameraControls } from './CameraControls';
 import { type CameraInstructions, CameraOverlay } from './CameraOverlay';
@@ -54,9 +55,11 @@ export function CameraView({
   const isRetake = state.status === 'ready' && state.isRetake;
   const isLookingUp =
     state.status === 'pending' && state.request.kind === 'barcode';
-  const { offeredBarcode, handleFrame } = useBarcodeDetection({
+  const [viewfinderBounds, viewfinderHandlers] = useViewfinderBounds();
+  const { offeredBarcode, acceptBarcode, handleFrame } = useBarcodeDetection({
     isReady: isActive && mode === 'any' && state.status === 'ready',
     isAutomatic: !isRetake,
+    viewfinderBounds,
     onAccept: barcode => dispatch({ type: 'barcodeAccepted', barcode }),
   });
 
@@ -81,13 +84,15 @@ export function CameraView({
         instructions={
           instructionsByMode[isRetake && mode === 'any' ? 'newProduct' : mode]
         }
-        hasBarcode={isLookingUp}
+        isLookingUp={isLookingUp}
+        viewfinderHandlers={viewfinderHandlers}
         onBack={onBack}
         hint={
           <ScanHint
             isLookingUp={isLookingUp}
             offeredBarcode={offeredBarcode}
-            dispatch={dispatch}
+            onLookUp={acceptBarcode}
+            onCancel={() => dispatch({ type: 'dismissed' })}
           />
         }
         controls={

@@ -10,6 +10,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
+import type { Point } from '../../../platform/camera';
 import { radii } from '../../../theme/dimensions';
 import { cameraColors } from '../cameraColors';
 
@@ -17,7 +18,7 @@ const RING_SIZE = 64;
 const RING_DURATION_MS = 900;
 
 interface FocusAreaProps {
-  onFocusAt(point: { x: number; y: number }): void;
+  onFocusAt(point: Point): void;
   children: ReactNode;
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { cameraColors } from '../cameraColors';
 
 const CORNER_RADIUS = 28;
@@ -11,10 +11,20 @@ const cornerNames = [
   'bottomLeft',
 ] as const;
 
+interface ViewfinderProps {
+  color: string;
+  onLayout(event: LayoutChangeEvent): void;
+}
+
 /** Corner marks around a clear area. Its shadow dims the rest of the screen. */
-export function Viewfinder({ color }: { color: string }): ReactElement {
+export function Viewfinder({ color, onLayout }: ViewfinderProps): ReactElement {
   return (
-    <View aria-hidden style={styles.frame}>
+    <View
+      testID="viewfinder"
+      aria-hidden
+      onLayout={onLayout}
+      style={styles.frame}
+    >
       {cornerNames.map(name => (
         <View
           key={name}

@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { showBarcode, takePhoto } from '../../../../dev/testing/cameraActions';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { takePhoto } from '../../../../dev/testing/cameraActions';
 import {
   createCatalogueProduct,
   createProductDraft,
@@ -9,14 +9,35 @@ import {
   createJsonResponse,
   waitForAbort,
 } from '../../../../dev/testing/fakeServer';
-import { pressButton, renderApp } from '../../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+} from '../../../../dev/testing/renderApp';
+import { DWELL_MS } from '../aimTracker';
 import { BARCODE_RESET_MS } from '../hooks/useBarcodeDetection';
 
 const BARCODE = '5012345678900';
+const VIEWFINDER_LAYOUT = { x: 40, y: 200, width: 300, height: 300 };
+const CENTER = { x: 190, y: 350 };
+const BELOW_CENTER = { x: 190, y: 450 };
+const FRAME_INTERVAL_MS = 50;
+const DWELL_FRAME_COUNT = DWELL_MS / FRAME_INTERVAL_MS + 1;
 const shake = createCatalogueProduct({
   name: 'Protein Shake',
   barcode: `0${BARCODE}`,
 });
+
+async function showFrames(
+  camera,
+  value,
+  { center = CENTER, frameCount = DWELL_FRAME_COUNT } = {},
+) {
+  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
+    await advanceTime(FRAME_INTERVAL_MS);
+    await act(async () => camera.session?.onBarcodeDetected(value, center));
+  }
+}
 
 async function renderScanner({ handlers = {}, ...options } = {}) {
   const { dependencies, server } = await renderApp({
@@ -24,6 +45,11 @@ async function renderScanner({ handlers = {}, ...options } = {}) {
     ...options,
   });
   await screen.findByRole('button', { name: 'Take photo' });
+  await fireEvent(
+    screen.getByTestId('viewfinder', { includeHiddenElements: true }),
+    'layout',
+    { nativeEvent: { layout: VIEWFINDER_LAYOUT } },
+  );
   return {
     camera: dependencies.camera,
     server,
@@ -33,7 +59,7 @@ async function renderScanner({ handlers = {}, ...options } = {}) {
 
 async function renderAfterFirstScan() {
   const scanner = await renderScanner();
-  await showBarcode(scanner.camera, BARCODE);
+  await showFrames(scanner.camera, BARCODE);
   await screen.findByText('Protein Shake');
   await pressButton('Back');
   return scanner;
@@ -43,8 +69,8 @@ describe('barcode scanning', () => {
   it('makes one lookup for twenty frames and one misread', async () => {
     const { camera, getLookupCount } = await renderScanner();
 
-    await showBarcode(camera, '5012345678901');
-    await showBarcode(camera, BARCODE, 20);
+    await showFrames(camera, '5012345678901', { frameCount: 1 });
+    await showFrames(camera, BARCODE, { frameCount: 20 });
 
     expect(
       await screen.findAllByText('Protein Shake', {
@@ -54,18 +80,59 @@ describe('barcode scanning', () => {
     expect(getLookupCount()).toBe(1);
   });
 
+  it.each([
+    ['stays off-centre', { center: BELOW_CENTER, frameCount: 40 }],
+    ['passes through the centre', { frameCount: DWELL_FRAME_COUNT - 1 }],
+  ])('only offers a barcode that %s', async (_title, frameOptions) => {
+    const { camera, getLookupCount } = await renderScanner();
+
+    await showFrames(camera, BARCODE, frameOptions);
+    await advanceTime(DWELL_MS);
+
+    expect(screen.getByText('Barcode in view')).toBeOnTheScreen();
+    expect(getLookupCount()).toBe(0);
+  });
+
+  it('opens an offered barcode when it moves to the centre', async () => {
+    const { camera } = await renderScanner();
+    await showFrames(camera, BARCODE, { center: BELOW_CENTER });
+
+    await showFrames(camera, BARCODE);
+
+    expect(await screen.findByText('Protein Shake')).toBeOnTheScreen();
+  });
+
+  it('opens a barcode at once when its position is unknown', async () => {
+    const { camera } = await renderScanner();
+
+    await act(async () => camera.session.onBarcodeDetected(BARCODE));
+
+    expect(await screen.findByText('Protein Shake')).toBeOnTheScreen();
+  });
+
+  it('does not reopen a result that was opened from the offer', async () => {
+    const { camera, getLookupCount } = await renderScanner();
+    await showFrames(camera, BARCODE, { center: BELOW_CENTER });
+    await pressButton('Look it up');
+    await pressButton('Back');
+
+    await showFrames(camera, BARCODE);
+
+    expect(getLookupCount()).toBe(1);
+  });
+
   it('ignores a QR code that is not a GS1 link', async () => {
     const { camera, getLookupCount } = await renderScanner();
-    await showBarcode(camera, 'https://example.com/win');
+    await showFrames(camera, 'https://example.com/win');
     expect(getLookupCount()).toBe(0);
   });
 
   it('does not reopen a result while its barcode stays in view', async () => {
     const { camera, getLookupCount } = await renderAfterFirstScan();
 
-    for (let frameIndex = 0; frameIndex < 4; frameIndex++) {
-      await act(() => jest.advanceTimersByTimeAsync(BARCODE_RESET_MS / 2));
-      await showBarcode(camera, BARCODE);
+    for (let repeatIndex = 0; repeatIndex < 4; repeatIndex++) {
+      await advanceTime(BARCODE_RESET_MS / 2);
+      await showFrames(camera, BARCODE);
     }
 
     expect(getLookupCount()).toBe(1);
@@ -73,21 +140,21 @@ describe('barcode scanning', () => {
 
   it('reopens a result when the user accepts the offer', async () => {
     const { camera } = await renderAfterFirstScan();
-    await showBarcode(camera, BARCODE);
+    await showFrames(camera, BARCODE);
     await pressButton('Look it up');
     expect(await screen.findByText('Protein Shake')).toBeOnTheScreen();
   });
 
   it('scans a barcode again after it has left the view', async () => {
     const { camera } = await renderAfterFirstScan();
-    await act(() => jest.advanceTimersByTimeAsync(BARCODE_RESET_MS));
-    await showBarcode(camera, BARCODE);
+    await advanceTime(BARCODE_RESET_MS);
+    await showFrames(camera, BARCODE);
     expect(await screen.findByText('Protein Shake')).toBeOnTheScreen();
   });
 
   it('scans a different barcode immediately after a result', async () => {
     const { camera, getLookupCount } = await renderAfterFirstScan();
-    await showBarcode(camera, '2000000000015');
+    await showFrames(camera, '2000000000015');
     await screen.findByText('Protein Shake');
     expect(getLookupCount()).toBe(2);
   });
@@ -97,7 +164,7 @@ describe('barcode scanning', () => {
     await takePhoto(camera);
     await pressButton('Retake');
 
-    await showBarcode(camera, BARCODE, 5);
+    await showFrames(camera, BARCODE);
 
     expect(screen.getByText('Barcode in view')).toBeOnTheScreen();
     expect(getLookupCount()).toBe(0);
@@ -107,7 +174,7 @@ describe('barcode scanning', () => {
     const { camera, server } = await renderScanner({
       handlers: { 'GET /products': waitForAbort },
     });
-    await showBarcode(camera, BARCODE);
+    await showFrames(camera, BARCODE);
 
     await takePhoto(camera);
 
@@ -125,7 +192,7 @@ describe('barcode scanning', () => {
         ),
     });
 
-    await showBarcode(camera, '04252614');
+    await showFrames(camera, '04252614');
 
     expect(await screen.findByText('My Cola')).toBeOnTheScreen();
     expect(getLookupCount()).toBe(0);
@@ -137,7 +204,7 @@ describe('barcode scanning', () => {
       seed: ({ products }) =>
         products.recordView(products.convertCatalogueProduct(shake)),
     });
-    await showBarcode(camera, BARCODE);
+    await showFrames(camera, BARCODE);
     expect(await screen.findByText('Protein Shake')).toBeOnTheScreen();
   });
 
@@ -145,7 +212,7 @@ describe('barcode scanning', () => {
     const { camera, server } = await renderScanner({
       handlers: { 'GET /products': () => createErrorResponse(500, 'error') },
     });
-    await showBarcode(camera, BARCODE);
+    await showFrames(camera, BARCODE);
     await screen.findByText('A problem on our side');
 
     server.handlers['GET /products'] = () => createJsonResponse(shake);
@@ -156,7 +223,7 @@ describe('barcode scanning', () => {
 
   it('keeps the barcode for manual entry after a failed lookup', async () => {
     const { camera } = await renderScanner({ conditions: { isOnline: false } });
-    await showBarcode(camera, BARCODE);
+    await showFrames(camera, BARCODE);
     await pressButton('Type ingredients');
     expect(await screen.findByText(`Barcode ${BARCODE}`)).toBeOnTheScreen();
   });
