@@ -1,3 +1,4 @@
+import { photographSample } from '../support/camera';
 import { expect, test } from '../support/fixtures';
 import {
   dragHorizontally,
@@ -76,6 +77,21 @@ test('Skin Check sheets and a failed save', async ({
   await getSeverityButton(page, 0).click();
   await page.mouse.wheel(0, 2000);
   await takeScreenshot('log-save-failed');
+});
+
+test('unnamed labels', async ({ app, page, takeScreenshot }) => {
+  await app.launch('label-product');
+  for (const sampleName of ['Skincare label', 'Round bottle, left side']) {
+    await photographSample(page, sampleName);
+    await app.pressButton('Log it');
+    await app.pressButton('Back');
+  }
+  await app.openTab('Log');
+  await takeScreenshot('log-unnamed-labels');
+
+  await app.pressButton('Add to log');
+  await page.getByRole('radio', { name: 'Skincare' }).click();
+  await takeScreenshot('log-add-unnamed-labels');
 });
 
 test('long names, tags and notes', async ({ app, page, takeScreenshot }) => {

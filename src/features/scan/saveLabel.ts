@@ -2,6 +2,7 @@ import { formatCount } from '../../domain/formatCount';
 import { inferProductCategory } from '../../domain/ingredients/inferCategory';
 import { mergeReadings } from '../../domain/labels/mergeReadings';
 import { getIngredients, type Product } from '../../domain/products/product';
+import { DEFAULT_LABEL_NAME } from '../../domain/products/unnamedLabel';
 import type { NewProductParams } from '../../navigation/routes';
 import type { Stores } from '../../store/createStores';
 
@@ -13,7 +14,7 @@ export function createLabelProduct(
   return stores.products.createProduct({
     source: 'label',
     barcode: details.barcode ?? null,
-    name: details.name?.trim() || 'Scanned label',
+    name: details.name?.trim() || DEFAULT_LABEL_NAME,
     brand: details.brand?.trim() || null,
     category: details.category ?? inferProductCategory(ingredients),
     ingredients,

@@ -16,6 +16,7 @@ import { formatTime } from '../../../domain/diary/dateLabels';
 import type { LogEntry } from '../../../domain/diary/diary';
 import { formatServings } from '../../../domain/diary/servings';
 import { getTimestampTime } from '../../../domain/diary/timestamp';
+import { appendIngredientPreview } from '../../../domain/products/unnamedLabel';
 import { calculateScore } from '../../../domain/scoring/calculateScore';
 import { useRecord } from '../../../hooks/useRecord';
 import { useServices } from '../../../hooks/useServices';
@@ -88,6 +89,7 @@ export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
     }
   }
 
+  const detail = formatEntryDetail(entry);
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
@@ -101,7 +103,7 @@ export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
     >
       <ListRow
         title={product?.name ?? 'Unknown product'}
-        subtitle={formatEntryDetail(entry)}
+        subtitle={product ? appendIngredientPreview(detail, product) : detail}
         decoration={
           <IconTile
             icon={productCategoryAppearances[recipe?.category ?? 'food'].icon}

@@ -12,6 +12,7 @@ import {
   getDisplayScore,
   scoreProduct,
 } from '../../../domain/products/scoreProduct';
+import { appendIngredientPreview } from '../../../domain/products/unnamedLabel';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii } from '../../../theme/dimensions';
 import { useTheme } from '../../../theme/useTheme';
@@ -32,7 +33,10 @@ export function RecentProductRow({
   const result = scoreProduct(product);
   const score = getDisplayScore(result);
   const hasStrongClogger = result.strongCloggerCount > 0;
-  const subtitle = formatProductSubtitle(product);
+  const subtitle = appendIngredientPreview(
+    formatProductSubtitle(product),
+    product,
+  );
   const Icon = isAdded ? Check : Plus;
   return (
     <TouchTarget

@@ -1,6 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { ActionButton } from '../../../components/ActionButton';
-import { ProductRow } from '../../../components/ProductRow';
+import {
+  formatProductSubtitle,
+  ProductRow,
+} from '../../../components/ProductRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SheetPanel } from '../../../components/SheetPanel';
 import { ThemedText } from '../../../components/ThemedText';
@@ -8,6 +11,7 @@ import {
   getDisplayScore,
   scoreProduct,
 } from '../../../domain/products/scoreProduct';
+import { appendIngredientPreview } from '../../../domain/products/unnamedLabel';
 import { useOpenProduct } from '../../../hooks/useOpenProduct';
 import { useServices } from '../../../hooks/useServices';
 import type { RootScreenProps } from '../../../navigation/routes';
@@ -45,6 +49,10 @@ export function EditLogEntryScreen({
         <RowGroup>
           <ProductRow
             product={product}
+            subtitle={appendIngredientPreview(
+              formatProductSubtitle(product),
+              product,
+            )}
             onPress={() =>
               openProduct(product, { logDate: date, action: 'replace' })
             }

@@ -138,6 +138,33 @@ describe('entries', () => {
   });
 });
 
+describe('an unnamed label', () => {
+  const LABEL_ROW_NAME =
+    /^Scanned label, .*\sGlycerin, Cocos Nucifera Oil, Squalane/;
+
+  test('shows its first ingredients among the recent products', async () => {
+    await renderLog('label-product');
+
+    await pressButton(/^Add skincare/);
+
+    expect(
+      screen.getByRole('checkbox', { name: LABEL_ROW_NAME }),
+    ).toBeOnTheScreen();
+  });
+
+  test('shows its first ingredients in its entry', async () => {
+    await renderLog('label-product');
+    await pressButton(/^Add skincare/);
+    await pressControl('checkbox', /^Scanned label/);
+
+    await pressButton(/^Done/);
+
+    expect(
+      screen.getByRole('button', { name: LABEL_ROW_NAME }),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('Skin Check', () => {
   test('a note alone leaves the severity missing', async () => {
     const { readDay } = await renderLog();

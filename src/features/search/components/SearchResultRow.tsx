@@ -1,8 +1,12 @@
 import { type ReactElement, useMemo } from 'react';
 import { Text } from 'react-native';
-import { ProductRow } from '../../../components/ProductRow';
+import {
+  formatProductSubtitle,
+  ProductRow,
+} from '../../../components/ProductRow';
 import { ThemedText } from '../../../components/ThemedText';
 import type { Product } from '../../../domain/products/product';
+import { appendIngredientPreview } from '../../../domain/products/unnamedLabel';
 import { highlightMatches } from '../../../domain/search/highlightMatches';
 import { useRecord } from '../../../hooks/useRecord';
 import { useServices } from '../../../hooks/useServices';
@@ -32,6 +36,10 @@ export function SearchResultRow({
   return (
     <ProductRow
       product={currentProduct}
+      subtitle={appendIngredientPreview(
+        formatProductSubtitle(currentProduct),
+        currentProduct,
+      )}
       onPress={() => onOpen(currentProduct)}
       titleContent={
         <ThemedText numberOfLines={3}>

@@ -162,6 +162,14 @@ test("includes the user's own products", async () => {
   expect(await findRow('Oat Smoothie')).toBeVisible();
 });
 
+test('shows the first ingredients of a recently viewed unnamed label', async () => {
+  await renderSearch(() => createPage([]), { scenarios: ['label-product'] });
+
+  expect(await findRow('Scanned label')).toHaveAccessibleName(
+    /Glycerin, Cocos Nucifera Oil, Squalane/,
+  );
+});
+
 test("scores a catalogue row with the user's override", async () => {
   const shake = createCatalogueProduct({
     name: 'Shake',
