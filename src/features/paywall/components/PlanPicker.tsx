@@ -15,19 +15,13 @@ import {
   TRIAL_DAY_COUNT,
 } from '../../../domain/subscription/entitlement';
 import { useServices } from '../../../hooks/useServices';
-import { BillingError } from '../../../platform/billing';
 import { saveEntitlement } from '../../../services/entitlementSync';
 import { sizes, spacing } from '../../../theme/dimensions';
+import { formatPurchaseError } from '../billingMessages';
 import { formatPlanTerms } from '../formatPlan';
 import { PlanOption } from './PlanOption';
 
 const PLAN_ORDER: PlanId[] = ['yearly', 'monthly'];
-
-function formatPurchaseError(error: unknown): string {
-  return error instanceof BillingError && error.code === 'cancelled'
-    ? 'Purchase cancelled. You haven’t been charged.'
-    : 'The store isn’t available right now. Please try again.';
-}
 
 export function PlanPicker(): ReactElement {
   const navigation = useNavigation();

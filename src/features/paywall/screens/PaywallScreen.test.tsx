@@ -84,7 +84,21 @@ test('reports that there is nothing to restore', async () => {
 
   await pressButton('Restore purchases');
 
-  expect(await screen.findByText(/No purchase to restore/)).toBeOnTheScreen();
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /No purchase to restore/,
+  );
+});
+
+test('reports a store that is unavailable during a restore', async () => {
+  const { dependencies } = await renderApp({ scenarios: ['fresh-install'] });
+  await screen.findByRole('button', { name: TRIAL_BUTTON });
+  dependencies.billing.setFailure('unavailable');
+
+  await pressButton('Restore purchases');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /The store isn’t available right now/,
+  );
 });
 
 test('offers no second trial', async () => {

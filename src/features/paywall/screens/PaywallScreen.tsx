@@ -3,23 +3,22 @@ import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ActionButton } from '../../../components/ActionButton';
 import { BrandMark } from '../../../components/BrandMark';
 import { GradientFill } from '../../../components/GradientFill';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { useBottomInset } from '../../../components/tabBarGeometry';
 import { ThemedText } from '../../../components/ThemedText';
-import { useRestorePurchases } from '../../../hooks/useRestorePurchases';
 import { useSubscription } from '../../../hooks/useSubscription';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { sizes, spacing } from '../../../theme/dimensions';
 import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 import { useTheme } from '../../../theme/useTheme';
 import { PaywallHero } from '../components/PaywallHero';
+import { PaywallLinks } from '../components/PaywallLinks';
 import { PlanPicker } from '../components/PlanPicker';
 
 // Below this window height the illustration would push the plans off screen.
@@ -40,13 +39,14 @@ export function PaywallScreen(): ReactElement {
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const { hasSubscribed } = useSubscription();
-  const { restorePurchases, isRestoring } = useRestorePurchases();
+  const scrollRef = useRef<ScrollView>(null);
   const isPushed = hasSubscribed && navigation.getState()?.type === 'stack';
 
   return (
     <View style={[styles.screen, { paddingTop: topInset }]}>
       <GradientFill color={colors.accentTint} direction="vertical" />
       <ScrollView
+        ref={scrollRef}
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
       >
         <View style={styles.brand}>
@@ -106,21 +106,9 @@ export function PaywallScreen(): ReactElement {
         )}
         <View>
           <PlanPicker />
-          <View style={styles.links}>
-            <ActionButton
-              label="Restore purchases"
-              variant="plain"
-              isCompact
-              isLoading={isRestoring}
-              onPress={restorePurchases}
-            />
-            <ActionButton
-              label="Privacy"
-              variant="plain"
-              isCompact
-              onPress={() => navigation.navigate('Privacy')}
-            />
-          </View>
+          <PaywallLinks
+            onNoticeLayout={() => scrollRef.current?.scrollToEnd()}
+          />
         </View>
       </ScrollView>
     </View>
@@ -149,10 +137,4 @@ const useStyles = createThemedStyles(colors => ({
   inset: { paddingHorizontal: spacing.md },
   valuePoint: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   valueText: { flex: 1 },
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.lg,
-  },
 }));
