@@ -12,7 +12,7 @@ const FIRST_BASELINE_Y = 760;
 
 /** A barcode alone is under the viewfinder's centre; otherwise the text is. */
 export function getBarcodeCenter({ lines }: CameraSample): Point {
-  return { x: WIDTH / 2, y: lines ? 1180 : 920 };
+  return { x: WIDTH / 2, y: lines ? 1180 : 880 };
 }
 
 function drawBottle(context: OffscreenCanvasRenderingContext2D): void {
