@@ -55,6 +55,17 @@ export function balanceBrackets(text: string): string {
   return balanced + ')'.repeat(Math.min(depth, MAX_DEPTH));
 }
 
+/** Returns balanced text without a pair of brackets that encloses all of it. */
+export function removeEnclosingBrackets(text: string): string {
+  if (!/^\s*\(/.test(text)) {
+    return text;
+  }
+  const { outerTexts, innerTexts } = separateBrackets(text);
+  const isEnclosed =
+    innerTexts.length === 1 && /^\.?$/.test(outerTexts.join(''));
+  return isEnclosed ? (innerTexts[0] ?? '') : text;
+}
+
 /**
  * Splits balanced text at each separator outside brackets. `tokenPattern` is
  * a global expression that matches "(", ")" and the separators. It is run

@@ -1,7 +1,7 @@
 import { LEADING_CONNECTIVE } from './labelPhrases';
 import { NON_INGREDIENT_ITEM } from './statementPhrases';
 
-const EDGE_CHARACTERS = ' .,:-+/\\=<>!?&#~';
+const EDGE_CHARACTERS = " .,:-+/\\=<>!?&#~'";
 const FORMULA_CODE =
   /^\d{5,}[\d ]{0,12}(?= [a-z])|\b(?:code )?f\.? ?i\.? ?l\b[^a-z]{0,5}[a-z]{0,2} ?\d{4,}[\d/ ]{0,6}/gi;
 const EMPTY_BRACKETS = / ?\([ ,.:+/-]{0,12}\)/g;

@@ -3,7 +3,7 @@ import { createPhraseSearch, joinAlternatives } from './regexBuilders';
 
 // Photographed labels often lose the first letters of "ingredients".
 const INGREDIENTS = joinAlternatives([
-  /(?:i?n)?gr[eé]dient(?:e?s|i)?/,
+  /(?:i?n)?g?r[eé]dient(?:[e ]?s\b|i)?/,
   /zutaten|inhaltsstoffe|inci/,
 ]);
 const TITLE = `${INGREDIENTS}(?: ?/ ?${INGREDIENTS}){0,3}`;
@@ -12,19 +12,23 @@ const DRUG_SECTION = '(?:(?:in|non-? ?)?(?:active|medicinal)|other)';
 export const HEADING = createPhraseSearch([
   `${DRUG_SECTION} ingredients?(?: ?\\((?:s|in each[^()]{1,20})\\))?(?: purposes?)? ?:?`,
   '(?:in)?actives? ?:',
+  'inactives?(?= (?:aqua|water)\\b)',
   `(?:full |list of )?${TITLE}(?: list)?(?: ?\\([a-z]{1,4}\\))? ?:`,
   `${TITLE}(?= (?:aqua|water)\\b)`,
+  // Two languages, unless they belong to a footnote on organic ingredients.
+  `${INGREDIENTS} ?/ ?${INGREDIENTS}(?= (?!bio|certifi|issu|d.origine)[a-z])`,
   'composition ?:',
 ]);
 
 /** A cheap test that every text with a HEADING passes. */
-export const HEADING_PREFILTER = /:|dient|zutaten|inhalts|inci/i;
+export const HEADING_PREFILTER = /:|dient|inactive|zutaten|inhalts|inci/i;
 
 /** A heading that needs no colon, because it opens the text or fills a line. */
 export const BARE_HEADING = new RegExp(
   [
-    `^${TITLE}(?=[\\s,.-]+[^\\s:/(])`,
-    `\\n${TITLE}(?=\\n)`,
+    // "Ingrédients laitiers" is itself an ingredient on Canadian labels.
+    `^${TITLE}(?: list)?(?! (?:laitiers|d[eu] lait|list))(?=[\\s,.-]+[^\\s:/(])`,
+    `\\n${TITLE}(?: list)?(?=\\n)`,
     '^(?:contains|made (?:from|with|of)):?(?= [a-z])',
   ].join('|'),
   'gi',

@@ -61,6 +61,7 @@ describe('food look-alikes', () => {
     'DHA',
     'iodised salt',
     'kelp',
+    'agave inulin',
     'cyanocobalamin',
   ]);
 });
@@ -87,6 +88,7 @@ describe('food triggers', () => {
     ['partly hydrogenated palm and/or canola oil', 'trans-fat'],
     ['micronised DHEA 25 mg', 'dhea'],
     ['honey roasted peanuts', 'honey'],
+    ['1/2 cup of milk', 'milk'],
     ['milk and cream', 'milk', 'cream'],
     ['whey to improve browning', 'whey'],
   ]);
@@ -97,6 +99,7 @@ describe('food compounds', () => {
     ['topping (figs, icing (dextrose, whey))', 'glucose', 'whey'],
     ['milk chocolate chips', 'milk', 'sugar', 'cocoa'],
     ['chocolate (cocoa mass, maltitol)', 'cocoa'],
+    ['dark chocolate (70% cocoa)', 'sugar', 'cocoa'],
     ['cheddar (milk, salt, rennet)', 'cheese'],
     ['whey powder (milk)', 'whey'],
     ['Qzx (milk)', 'milk'],
@@ -111,6 +114,38 @@ describe('food compounds', () => {
     'milk (oat, almond)',
     'flour (almond, coconut)',
     'figs (no sugar, honey or syrup)',
+  ]);
+});
+
+describe('varieties and origins', () => {
+  testNeutralRows('food', [
+    'milk (from oats)',
+    'milk made from almonds',
+    'milk (plant-based)',
+    'milk (oat or almond)',
+    'milk (water, oats, salt)',
+    'yogurt (coconut milk, cultures)',
+    'cheese (made from cashews)',
+    'flours: rice',
+    'syrup (from chicory root)',
+    'fibre (from sugar cane)',
+    'lactose (from whey)',
+  ]);
+  testFlaggedRows('food', [
+    ['milk (from grass-fed cows)', 'milk'],
+    ['milk (contains soy)', 'milk'],
+    ['yogurt (milk, hazelnuts)', 'yogurt'],
+    ['yogurt (cultures)', 'yogurt'],
+    ['cheese (potato starch, cellulose)', 'cheese'],
+    ['protein (from whey)', 'whey-protein'],
+    ['protein (milk)', 'milk-protein'],
+  ]);
+  testNeutralRows('skincare', [
+    'Coconut Oil (Saponified)',
+    'Saponified Oils (Coconut Oil, Olive Oil)',
+  ]);
+  testFlaggedRows('skincare', [
+    ['Vegetable Oil (from Coconut)', 'coconut-oil'],
   ]);
 });
 
@@ -160,6 +195,7 @@ describe('skincare triggers', () => {
     ['vegetable oils (coconut, palm)', 'coconut-oil', 'palm-oil'],
     ['oils of coconut and olive', 'coconut-oil', 'olive-oil'],
     ['Isopropyl Myristate Mineral Oil', 'isopropyl-myristate'],
+    ['Aqua (Water) Glycerin (Vegetable) Coconut Oil', 'coconut-oil'],
     ['SD Alcohol 39-C', 'drying-alcohol'],
     ['Sodium Lauryl Sulphate', 'sodium-lauryl-sulfate'],
     ['Thuja Occidentalis Leaf Oil', 'essential-oil'],

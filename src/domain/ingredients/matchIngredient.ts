@@ -1,6 +1,8 @@
+import { type BracketItem, splitBracketItems } from './bracketItems';
 import { balanceBrackets, hasBrackets, separateBrackets } from './brackets';
 import type { Vocabulary } from './dictionary';
 import { findEntry, findListedEntry } from './findEntry';
+import { findSubstitute, findVariety } from './findVariety';
 import { LEADING_CONNECTIVE } from './labelPhrases';
 import { matchName } from './matchName';
 import {
@@ -12,17 +14,10 @@ import {
   NO_MATCH,
 } from './matchResult';
 import { memoize } from './memoize';
-import { splitItems } from './splitItems';
+import { removeQuantities } from './removeQuantities';
 
-const QUANTITY = /\b\d{1,4}(?:[.,]\d{1,4})? ?(?:%|(?:m?g|mcg|ml|iu|ppm)\b)/gi;
-/** A whole bracket that gives an origin or a denial instead of sub-ingredients. */
-const BRACKET_NOTE =
-  /^(?:derived|sourced|from|no|not|without|sans|issue?s? d[eu]|aus)\b/i;
-/** One item of a bracket that gives a purpose, an origin or only a number. */
-const ITEM_NOTE =
-  /^(?:for|to|as|an?(?! (?:blend|mix))|source)\b|\b(?:derived|derivative|based|source|origin)$|^[^a-z\u00c0-\uffff]*$/i;
-/** UK and EU labels name the allergen after a dairy ingredient: "butter (milk)". */
-const ALLERGEN_NOTE = /^(?:cow'?s'? )?(?:milk|lait|leche|milch)$/i;
+const MODIFIER_SEPARATOR = / (?:and\/or|and|or) /i;
+const WATER = /\bwater$/i;
 
 /** Adds what a compound such as "milk chocolate" always contains. */
 function addImpliedMatches(result: MatchResult, vocabulary: Vocabulary) {
@@ -61,47 +56,59 @@ function matchVariety(
   part: string,
   vocabulary: Vocabulary,
 ): MatchResult | undefined {
-  if (headName === '' || hasBrackets(part)) {
+  if (hasBrackets(part)) {
     return undefined;
   }
-  const headEntry = findListedEntry(headName, vocabulary);
-  const names = [`${part} ${headName}`];
-  if (headEntry?.isGeneric) {
-    names.push(`${part} ${headName.split(' ').pop()}`);
-  }
-  if (!matchIngredient(part, vocabulary).isRecognized) {
-    names.push(`${headName} ${part}`);
-  }
-  const entries = names.flatMap(
-    name => findListedEntry(name, vocabulary) ?? [],
-  );
-  return entries[0] && createResult([entries[0]], `${headName} (${part})`);
+  const entry =
+    findVariety(headName, part, vocabulary) ??
+    (matchIngredient(part, vocabulary).isRecognized
+      ? undefined
+      : findListedEntry(`${headName} ${part}`, vocabulary));
+  return entry && createResult([entry], `${headName} (${part})`);
 }
 
-/** Returns undefined unless every part is a variety of the head. */
+/** Returns undefined unless every sub-ingredient is a variety of the head. */
 function matchVarieties(
   headName: string,
-  parts: readonly string[],
+  items: readonly BracketItem[],
   vocabulary: Vocabulary,
 ) {
   const varieties: MatchResult[] = [];
-  for (const part of parts) {
-    const variety = matchVariety(headName, part, vocabulary);
-    if (!variety) {
-      return undefined;
+  for (const { text, isNote } of items) {
+    for (const part of text.split(MODIFIER_SEPARATOR)) {
+      const variety = matchVariety(headName, part, vocabulary);
+      if (variety) {
+        varieties.push(variety);
+      } else if (!isNote) {
+        return undefined;
+      }
     }
-    varieties.push(variety);
   }
-  return mergeResults(varieties);
+  return varieties.length > 0 ? mergeResults(varieties) : undefined;
+}
+
+/** Matches the head of "milk (water, oats, salt)" by its main sub-ingredient. */
+function matchSubstitute(
+  headName: string,
+  parts: readonly string[],
+  vocabulary: Vocabulary,
+): MatchResult | undefined {
+  const mainPart = parts.find(part => !WATER.test(part))?.split('(', 1)[0];
+  const entry = mainPart && findSubstitute(headName, mainPart, vocabulary);
+  return entry ? createResult([entry], headName) : undefined;
 }
 
 /** Matches "Cocos nucifera (coconut) oil" by either of its two names. */
 function matchInterruptedName(
-  [before = '', after = '']: readonly string[],
+  [before = '', after = '', nextName]: readonly string[],
   commonName: string,
   head: MatchResult,
   vocabulary: Vocabulary,
 ): MatchResult | undefined {
+  // A third name means that commas are missing, and `head` holds every name.
+  if (nextName && hasFlaggedMatch(head)) {
+    return undefined;
+  }
   const entry =
     findEntry(`${before} ${after}`, vocabulary) ??
     (hasFlaggedMatch(head)
@@ -110,15 +117,19 @@ function matchInterruptedName(
   return entry && createResult([entry], `${before} (${commonName}) ${after}`);
 }
 
-/** Drops whichever of a compound and its parts the other accounts for. */
+/** Drops a class name that a flagged sub-ingredient specifies: "sugars (honey)". */
+function removeGenericMatches(head: MatchResult, parts: MatchResult) {
+  return hasFlaggedMatch(parts)
+    ? { ...head, matches: head.matches.filter(({ entry }) => !entry.isGeneric) }
+    : head;
+}
+
+/** Joins a compound and the sub-ingredients that its points do not cover. */
 function combineCompound(head: MatchResult, parts: MatchResult): MatchResult {
   const coveredKeys = head.matches.flatMap(({ entry }) => entry.madeFrom ?? []);
-  const hasFlaggedPart = hasFlaggedMatch(parts);
   return {
     matches: [
-      ...head.matches.filter(
-        ({ entry }) => !(entry.isGeneric && hasFlaggedPart),
-      ),
+      ...head.matches,
       ...parts.matches.filter(({ entry }) => !coveredKeys.includes(entry.key)),
     ],
     isRecognized: head.isRecognized || parts.isRecognized,
@@ -131,12 +142,14 @@ function matchCompound(
   vocabulary: Vocabulary,
 ): MatchResult {
   const head = matchHead(outerTexts, vocabulary);
-  const parts = innerTexts
-    .filter(text => !BRACKET_NOTE.test(text))
-    .filter(text => !(head.isRecognized && ALLERGEN_NOTE.test(text)))
-    .flatMap(splitItems)
-    .filter(part => !ITEM_NOTE.test(part));
+  const items = splitBracketItems(innerTexts, head.isRecognized);
   const [headName = '', tailName] = outerTexts;
+  const varieties =
+    headName && !tailName && matchVarieties(headName, items, vocabulary);
+  if (varieties) {
+    return addImpliedMatches(varieties, vocabulary);
+  }
+  const parts = items.filter(item => !item.isNote).map(item => item.text);
   const [firstPart] = parts;
   if (firstPart === undefined) {
     return addImpliedMatches(head, vocabulary);
@@ -149,10 +162,6 @@ function matchCompound(
     matchInterruptedName(outerTexts, firstPart, head, vocabulary);
   if (interruptedName) {
     return interruptedName;
-  }
-  const varieties = matchVarieties(tailName ? '' : headName, parts, vocabulary);
-  if (varieties) {
-    return addImpliedMatches(varieties, vocabulary);
   }
   // One name after a specific cosmetic ingredient is a synonym or its raw
   // material: "cetyl alcohol (coconut oil)".
@@ -167,8 +176,12 @@ function matchCompound(
   if (isSkincare && tailName && !hasFlaggedMatch(partsResult)) {
     return head.isRecognized || hasFlaggedMatch(head) ? head : NO_MATCH;
   }
+  const compound =
+    matchSubstitute(headName, parts, vocabulary) ??
+    removeGenericMatches(head, partsResult);
+  // One part is a remark, not a full recipe: "chocolate (70% cocoa)".
   return combineCompound(
-    parts.length > 1 ? head : addImpliedMatches(head, vocabulary),
+    parts.length > 1 ? compound : addImpliedMatches(compound, vocabulary),
     partsResult,
   );
 }
@@ -183,10 +196,7 @@ function matchItem(item: string, vocabulary: Vocabulary): MatchResult {
 }
 
 function matchRow(row: string, vocabulary: Vocabulary): MatchResult {
-  const result = matchItem(
-    balanceBrackets(row.replace(QUANTITY, '')),
-    vocabulary,
-  );
+  const result = matchItem(balanceBrackets(removeQuantities(row)), vocabulary);
   if (result.matches.length < 2) {
     return result;
   }

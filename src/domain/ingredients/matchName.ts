@@ -7,6 +7,7 @@ import {
   MAX_NAME_WORD_COUNT,
   type ListedName,
 } from './findEntry';
+import { findVariety } from './findVariety';
 import {
   createResult,
   type MatchResult,
@@ -24,6 +25,8 @@ const TRAILING_NOTE =
   /\s(?:added )?(?:to|as|for|(?:derived |made |not )?from)\s.*|(?<=[a-z]{4})\d$/i;
 /** "Oils of coconut and olive" names coconut and olive oil. */
 const INVERTED_NAME = /^(?:essential )?(oil|extract)s? of (.+)/i;
+/** A name followed by its origin or variety: "milk from oats", "flours: rice". */
+const MODIFIED_NAME = /^([^:]+?)(?: (?:derived |made )?from |: ?)([^:]+)$/i;
 const MAX_NAME_LENGTH = 300;
 
 /**
@@ -74,6 +77,13 @@ function matchSynonyms(texts: string[], vocabulary: Vocabulary): MatchResult {
   return { matches, isRecognized: matches.length > 0 };
 }
 
+function matchModifiedName(name: string, vocabulary: Vocabulary) {
+  const [, baseName, modifier] = MODIFIED_NAME.exec(name) ?? [];
+  const entry =
+    baseName && modifier && findVariety(baseName, modifier, vocabulary);
+  return entry ? createResult([entry], name) : undefined;
+}
+
 /** Matches a name without brackets. Every step accounts for the whole name. */
 export function matchName(name: string, vocabulary: Vocabulary): MatchResult {
   if (name.length > MAX_NAME_LENGTH) {
@@ -81,7 +91,10 @@ export function matchName(name: string, vocabulary: Vocabulary): MatchResult {
   }
   // A colon follows a role or a component: "emulsifier: lecithin".
   if (name.includes(':')) {
-    return matchSynonyms(name.split(':'), vocabulary);
+    return (
+      matchModifiedName(name, vocabulary) ??
+      matchSynonyms(name.split(':'), vocabulary)
+    );
   }
   const allWords = splitNameWords(name);
   const entry = findEntryByWords(allWords, vocabulary);
@@ -92,7 +105,10 @@ export function matchName(name: string, vocabulary: Vocabulary): MatchResult {
     return matchName(name.replace(INVERTED_NAME, '$2 $1'), vocabulary);
   }
   if (TRAILING_NOTE.test(name)) {
-    return matchName(name.replace(TRAILING_NOTE, ''), vocabulary);
+    return (
+      matchModifiedName(name, vocabulary) ??
+      matchName(name.replace(TRAILING_NOTE, ''), vocabulary)
+    );
   }
   if (CONJUNCTION.test(name)) {
     return matchCoordinatedNames(name.split(CONJUNCTION), vocabulary);

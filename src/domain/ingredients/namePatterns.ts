@@ -14,7 +14,7 @@ export type PatternIndex = ReadonlyMap<string, readonly NamePattern[]>;
 const MAX_WILDCARD_WORD_COUNT = 6;
 // A wildcard never spans these, so a pair, a sentence or a denial is not a name.
 const FUNCTION_WORD =
-  /\b(?:and|or|with|in|from|et|und|no|not|non|without|free|san|ohne|sin|instead|than|the|is|are|for|to|our|your?|use|after|like|less)\b/g;
+  /\b(?:and|or|with|contain|in|from|et|und|no|not|non|without|free|san|ohne|sin|instead|than|the|is|are|for|to|our|your?|use|after|like|less)\b/g;
 const WILDCARD = `(?:[^! ]+ ){0,${MAX_WILDCARD_WORD_COUNT}}`;
 
 /** Joins words and prefixes each function word with "!", which WILDCARD rejects. */

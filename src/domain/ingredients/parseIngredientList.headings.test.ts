@@ -23,6 +23,11 @@ describe('markup', () => {
       'Figs*, rye*. *Certified organic ingredients',
       ['Figs', 'rye'],
     ],
+    [
+      'removes a footnote that follows the last name',
+      'Urea*, Limonene *Denotes organic',
+      ['Urea', 'Limonene'],
+    ],
     ['returns no row for a placeholder', 'unknown', []],
   ])('%s', (_title, text, expectedRows) => {
     expect(parseIngredientList(text)).toEqual(expectedRows);
@@ -40,6 +45,36 @@ describe('headings and lead-ins', () => {
       'removes a heading without a colon',
       'Ingredients\nRye\nFigs',
       ['Rye', 'Figs'],
+    ],
+    [
+      'removes "Ingredient list" without a colon',
+      'Ingredient list\nRye\nFigs',
+      ['Rye', 'Figs'],
+    ],
+    [
+      'removes a bilingual heading without a colon',
+      'For external use. Ingredients / Ingrédients Urea, Talc',
+      ['Urea', 'Talc'],
+    ],
+    [
+      'removes a title that has a comma',
+      'Milk, Honey & Fig Bar\nIngredients: Rye',
+      ['Rye'],
+    ],
+    [
+      'keeps a name that starts like a heading',
+      'Ingrédients de lait modifiés, sel',
+      ['Ingrédients de lait modifiés', 'sel'],
+    ],
+    [
+      'keeps the name after "Our recipe:"',
+      'Our recipe: milk, figs',
+      ['Our recipe: milk', 'figs'],
+    ],
+    [
+      'resumes at "Inactive" without a colon',
+      'Active: Sulfur. Store at 20C Inactive Water, Talc',
+      ['Sulfur', 'Water', 'Talc'],
     ],
     [
       'removes the text before the heading',

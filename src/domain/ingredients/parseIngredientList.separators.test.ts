@@ -32,6 +32,22 @@ describe('separators', () => {
       ['Rye', 'Figs', 'Salt'],
     ],
     [
+      'removes line numbers that have no space',
+      '1.Milk\n2.Figs',
+      ['Milk', 'Figs'],
+    ],
+    [
+      'removes a spreadsheet column of numbers',
+      '1\tMilk\n2\tFigs',
+      ['Milk', 'Figs'],
+    ],
+    ['removes checkboxes', '☐ Milk\n☐ Figs', ['Milk', 'Figs']],
+    [
+      'splits recipe lines',
+      '1 cup milk\n2 tbsp honey',
+      ['1 cup milk', '2 tbsp honey'],
+    ],
+    [
       'splits a list that has no separators',
       'Water Cetyl Alcohol Isopropyl Palmitate Xanthan Gum Mica',
       ['Water', 'Cetyl Alcohol', 'Isopropyl Palmitate', 'Xanthan Gum', 'Mica'],
@@ -102,6 +118,11 @@ describe('line breaks', () => {
       ['Urea', 'Laureth-4'],
     ],
     [
+      'keeps a number that ends a wrapped name',
+      'Urea, Dye (Red\n36) Lake, Talc',
+      ['Urea', 'Dye (Red 36) Lake', 'Talc'],
+    ],
+    [
       'joins a wrapped name',
       'Water, almond\nmilk, salt',
       ['Water', 'almond milk', 'salt'],
@@ -132,6 +153,11 @@ describe('brackets', () => {
       'keeps nested sub-ingredients in one row',
       'Pesto [basil, cheese {milk, salt}], rye',
       ['Pesto (basil, cheese (milk, salt))', 'rye'],
+    ],
+    [
+      'removes brackets around the whole list',
+      "['Rye', 'figs']",
+      ['Rye', 'figs'],
     ],
     [
       'closes a bracket left open near the end',

@@ -6,6 +6,11 @@ describe('statements', () => {
     'May also contain: whey.',
     'Contains: Wheat, Milk.',
     'CONTAINS MILK AND SOY INGREDIENTS',
+    'Contains: Corn, Milk.',
+    'Contains naturally occurring sugars.',
+    'Energy 410kcal, fat 3g, sugars 10g',
+    'Nutrition: fat 3g, sugars 10g',
+    'Made in Italy. May contain nuts, milk, honey.',
     'Allergy advice: see milk in bold.',
     'Made on shared equipment with milk, eggs and honey.',
     'Packed in a factory that handles milk, cheese.',
@@ -33,6 +38,21 @@ describe('statements', () => {
       'keeps a trace ingredient',
       'Corn, trace of lime, sugar',
       ['Corn', 'trace of lime', 'sugar'],
+    ],
+    [
+      'resumes after an origin inside the list',
+      'Figs, product of Turkey, sugar, salt',
+      ['Figs', 'sugar', 'salt'],
+    ],
+    [
+      'resumes after a storage note before the list',
+      'Keep refrigerated. Milk, sugar',
+      ['Milk', 'sugar'],
+    ],
+    [
+      'keeps fragrance allergens',
+      'Urea. Allergens: Limonene, Citral',
+      ['Urea', 'Allergens: Limonene', 'Citral'],
     ],
     [
       'ends a statement with its bracket',

@@ -1,4 +1,4 @@
-import { balanceBrackets } from './brackets';
+import { balanceBrackets, removeEnclosingBrackets } from './brackets';
 import { cleanLabelText } from './cleanLabelText';
 import { joinBrokenNames } from './joinBrokenNames';
 import { LEAD_IN, LEAD_IN_PREFILTER } from './labelPhrases';
@@ -28,7 +28,9 @@ function splitSection(section: string): string[] {
   const list = removeStatements(
     LEAD_IN_PREFILTER.test(section) ? section.replace(LEAD_IN, ',') : section,
   );
-  const sentences = splitSentences(resolveSeparators(list)).filter(
+  const sentences = splitSentences(
+    resolveSeparators(removeEnclosingBrackets(list)),
+  ).filter(
     (sentence, index) => index === 0 || !STATEMENT_SENTENCE.test(sentence),
   );
   return flattenLists(sentences.map(splitItems));

@@ -1,6 +1,14 @@
-import { ALLERGEN_LIST, STATEMENT_START } from './statementPhrases';
+import { isKnownName } from './isKnownName';
+import { ALLERGEN_LIST, SHORT_NOTE, STATEMENT_START } from './statementPhrases';
 
 const STATEMENT_BOUNDARY = /[()]|\.(?=\s|$)|\n\n/g;
+
+/** Returns the end of a note at startIndex after which the list continues. */
+function findNoteEnd(text: string, startIndex: number): number | undefined {
+  SHORT_NOTE.lastIndex = startIndex;
+  const nextItems = SHORT_NOTE.exec(text)?.slice(1);
+  return nextItems?.every(isKnownName) ? SHORT_NOTE.lastIndex : undefined;
+}
 
 /** A statement ends with its enclosing bracket, if not with its sentence. */
 function findStatementEnd(
@@ -39,7 +47,8 @@ export function removeStatements(text: string): string {
     const marker = STATEMENT_START.exec(text);
     remainingText += text.slice(index, marker?.index);
     index = marker
-      ? findStatementEnd(text, STATEMENT_START.lastIndex, Boolean(marker[1]))
+      ? (findNoteEnd(text, marker.index) ??
+        findStatementEnd(text, STATEMENT_START.lastIndex, Boolean(marker[1])))
       : text.length;
   }
   return remainingText.replace(ALLERGEN_LIST, '');

@@ -13,8 +13,11 @@ const LIST_NAME_COUNT = 4;
 function isIngredientList(text: string): boolean {
   const items = text.split(/,|\.\s/).filter(item => item.trim() !== '');
   const knownCount = items.filter(isKnownName).length;
+  // One known name on the line above a heading is part of a title.
+  const minKnownCount = text.endsWith('\n') ? 2 : 1;
   return (
     items.length > 1 &&
+    knownCount >= minKnownCount &&
     knownCount >= Math.min(items.length / 2, LIST_NAME_COUNT)
   );
 }

@@ -10,7 +10,10 @@ const ALLERGEN = joinAlternatives([
   /poissons?|moutarde|orge|avoine|leche|milch/,
 ]);
 const ALLERGEN_FILLER =
-  '(?:and|or|et|du|des?|la|ingr[eé]dients?|derivatives?|products?|seeds?)';
+  '(?:and|or|et|du|des?|la|corn|ingr[eé]dients?|derivatives?|products?|seeds?)';
+/** On a cosmetic, the names after "Allergens:" are ingredients. */
+const FRAGRANCE_ALLERGEN =
+  '(?:(?:d-)?limonene|linalool|citr(?:al|onellol)|geraniol|coumarin|eugenol|benzyl|hexyl)';
 const CONTAINS = '(?:contains?|contient|contiene|enthält)';
 
 /** "Contains milk and soy", as opposed to "contains milk, sugar and cocoa". */
@@ -38,6 +41,7 @@ const SENTENCE_MARKER = joinAlternatives([
   /(?:formulated|made) without|free (?:from|of)\b|(?:without|no) ?:/,
   /(?:does not|do not|doesn.t) contain|contains no\b|ne contient pas/,
   /(?:not )?suitable for|contains a source of|phenylketonurics/,
+  /contains (?:only )?naturally[ -]occurring/,
   // Declarations on chocolate
   /(?:(?:milk|dark|white|plain) chocolate )?contains:? (?:vegetable fats? in addition|(?:min[a-z.]{0,5} )?(?:[\d.]{1,5} ?% )?(?:cocoa|milk) solids)/,
 ]);
@@ -45,7 +49,7 @@ const SENTENCE_MARKER = joinAlternatives([
 /** Other parts of a label, which last until the next ingredient heading. */
 const SECTION_MARKER = joinAlternatives([
   // Directions
-  /(?<!(?:all|multi)[ -]?)purposes?\b|uses\b|(?:use|usage|benefits) ?:/,
+  /(?<!(?:all|multi|general)[ -]?)purposes?\b|uses\b|(?:use|usage|benefits) ?:/,
   /directions?\b|instructions?\b|how to use|to (?:serve|prepare|use) ?:/,
   /serving suggestions?|shake well/,
   /mode d.emploi|conseils? d.utilisation|modo de (?:uso|empleo)|anwendung/,
@@ -56,9 +60,10 @@ const SECTION_MARKER = joinAlternatives([
   /storage ?:|best before|a conserver|tenir hors/,
   // Allergy advice and nutrition
   /allerg(?:y|ens?) (?:advice|information|warning|statement)/,
-  /allerg[eè]ne?s? ?:|for allergens/,
+  new RegExp(`allerg[eè]ne?s? ?:(?! ?${FRAGRANCE_ALLERGEN})|for allergens`),
   /nutrition(?:al)? (?:facts|information|values?)|typical values/,
-  /calories:? \d|valeurs? nutri/,
+  /calories:? \d|energy:? [\d.,]{1,6} ?k(?:cal|j)|total fat:? \d/,
+  /nutrition(?=:|\n)|valeurs? nutri/,
   // The maker's details
   /(?:distributed|distr?|manufactured|imported|prepared) (?:by|for)\b/,
   /distr[.,]|dist[.,] by|made in\b|product of\b|questions ?(?:\?|or|&)/,
@@ -70,6 +75,13 @@ export const STATEMENT_START = createPhraseSearch([
   `(${SECTION_MARKER})`,
   SENTENCE_MARKER,
 ]);
+
+/**
+ * A section marker that can also stand in or before a list. The capture groups
+ * hold the two items that follow it.
+ */
+export const SHORT_NOTE =
+  /(?:(?:made in|product of)(?: [a-z]+){1,3}|keep (?:refrigerated|frozen)|shake well)(?=[,.]([^,]{1,60}),([^,.]{1,60}))/iy;
 
 /** The start of a sentence that is an allergen statement, a denial or advice. */
 export const STATEMENT_SENTENCE = new RegExp(
@@ -93,8 +105,9 @@ export const NON_INGREDIENT_ITEM = new RegExp(
     /unscented|(?:low|reduced|less|zero)(?: in)? (?:sugar|fat|salt)s?/,
     /[^()]{0,30}\btested\b[^()]*/,
     // Footnotes
+    /(?:denotes|indicates) [^()]*/,
     /(?:(?:100% |certified |all )?(?:organic(?:ally grown)?|natural|fair ?trade|vegan|vegetarian|non[ -]gmo|rainforest alliance) ?){1,3}(?:certified)? ?(?:ingredients?)?/,
-    /(?:an? )?ingr[eé]dients?(?: (?:not|from|issus?|de|certifi|d.origine|of)[^()]*)?/,
+    /(?:an? )?ingr[eé]dients?(?: (?:not|from|issus?|de(?! lait)|certifi|d.origine|of)[^()]*)?/,
     /(?:(?:derived )?from|issus? de|du total|naturally (?:occurring|found) in)\b[^()]*/,
     /(?:natural(?:ly occurring)? )?(?:component|constituent)s? of[^()]*/,
     // Amounts
@@ -102,7 +115,7 @@ export const NON_INGREDIENT_ITEM = new RegExp(
     /(?:milk|cocoa) solids:? ?[\d.]+ ?% min[^()]*/,
     /min[a-z.]* [\d.% ]*(?:milk|cocoa)[^()]*/,
     // What a removed statement leaves behind
-    /(?:this|we|our) [^()]*|[^()]{0,60} (?:is|are|was)|key/,
+    /(?:this|we|our) [^():]*|[^()]{0,60} (?:is|are|was)|key/,
     // Drug purposes and placeholders
     /drug facts|sunscreen|skin protectant|acne (?:treatment|medication)/,
     /anti-?(?:itch|cavity|perspirant|dandruff|septic)/,

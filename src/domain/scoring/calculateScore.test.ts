@@ -97,6 +97,12 @@ describe('ingredient flags', () => {
     );
   });
 
+  test('ignores the alcohol that carries a flavouring', () => {
+    expect(scoreText('drink', 'Vanilla extract (water, alcohol)').score).toBe(
+      100,
+    );
+  });
+
   test('ignores comedogenic ratings in food', () => {
     expect(scoreText('food', 'Palm oil, coconut oil').score).toBe(100);
   });

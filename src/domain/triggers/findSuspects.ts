@@ -107,7 +107,7 @@ function findRoutineFactors(exposures: FactorExposures[], range: DiaryRange) {
 
 /**
  * Lists the rows with a positive lift. Every recognised ingredient is tested,
- * but one that costs no points is listed only when it is significant.
+ * but an unflagged one is listed only when it is significant.
  */
 export function findSuspects(
   diary: DiaryReader,
