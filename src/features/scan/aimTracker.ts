@@ -6,7 +6,7 @@ export const DWELL_MS = 300;
 /** Decoders miss frames; a longer gap than this restarts the dwell. */
 export const MAX_FRAME_GAP_MS = 500;
 /** The target area's share of the viewfinder's width and height. */
-const TARGET_SHARE = 0.4;
+const TARGET_SIZE_RATIO = 0.4;
 
 interface Dwell {
   startTimeMs: number;
@@ -27,8 +27,8 @@ function isInTargetArea(
   { x, y, width, height }: LayoutRectangle,
 ): boolean {
   return (
-    Math.abs(point.x - (x + width / 2)) < (width * TARGET_SHARE) / 2 &&
-    Math.abs(point.y - (y + height / 2)) < (height * TARGET_SHARE) / 2
+    Math.abs(point.x - (x + width / 2)) < (width * TARGET_SIZE_RATIO) / 2 &&
+    Math.abs(point.y - (y + height / 2)) < (height * TARGET_SIZE_RATIO) / 2
   );
 }
 

@@ -2,7 +2,7 @@ import { ApiError } from '../../api/ApiError';
 import { classifyScanError } from './classifyScanError';
 
 describe('classifyScanError', () => {
-  it.each([
+  test.each([
     ['unreachable', null, null, 'offline'],
     ['timeout', null, null, 'slow'],
     ['status', 422, 'blurred', 'blurred'],

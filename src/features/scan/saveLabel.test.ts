@@ -3,7 +3,7 @@ import { getIngredients } from '../../domain/products/product';
 import { appendLabelPhoto, createLabelProduct } from './saveLabel';
 
 describe('createLabelProduct', () => {
-  it('infers the category and uses a default name', () => {
+  test('infers the category and uses a default name', () => {
     const product = createLabelProduct(
       openStores(),
       ['Aqua', 'Dimethicone', 'Parfum'],
@@ -16,7 +16,7 @@ describe('createLabelProduct', () => {
     });
   });
 
-  it('keeps the details that the user has entered', () => {
+  test('keeps the details that the user has entered', () => {
     const details = {
       barcode: '5012345678900',
       name: 'Oat Latte',
@@ -40,7 +40,7 @@ describe('appendLabelPhoto', () => {
     };
   }
 
-  it.each([
+  test.each([
     [['Glycerin', 'Parfum'], 'Added 1 ingredient.'],
     [['Aqua', 'Glycerin'], 'No new ingredients in that photo.'],
     [
@@ -54,7 +54,7 @@ describe('appendLabelPhoto', () => {
     );
   });
 
-  it('merges into the edited list when the product has an override', () => {
+  test('merges into the edited list when the product has an override', () => {
     const { stores, product } = createCream();
     const override = {
       ingredients: ['Aqua', 'Squalane', 'Glycerin'],
@@ -74,7 +74,7 @@ describe('appendLabelPhoto', () => {
     ]);
   });
 
-  it('updates the recipe of past log entries', () => {
+  test('updates the recipe of past log entries', () => {
     const { stores, product } = createCream();
     stores.diary.addEntry(product, new Date());
 

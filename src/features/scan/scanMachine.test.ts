@@ -15,7 +15,7 @@ function applyEvents(...events: ScanEvent[]) {
 }
 
 describe('reduceScan', () => {
-  it.each([
+  test.each([
     ['a lookup', [acceptBarcode]],
     ['a capture', [pressShutter]],
     ['label reading', [pressShutter, capturePhoto]],
@@ -25,16 +25,16 @@ describe('reduceScan', () => {
     expect(reduceScan(state, acceptBarcode)).toBe(state);
   });
 
-  it('ignores a second shutter press during a capture', () => {
+  test('ignores a second shutter press during a capture', () => {
     const state = applyEvents(pressShutter);
     expect(reduceScan(state, pressShutter)).toBe(state);
   });
 
-  it('abandons a lookup when the shutter is pressed', () => {
+  test('abandons a lookup when the shutter is pressed', () => {
     expect(applyEvents(acceptBarcode, pressShutter).status).toBe('capturing');
   });
 
-  it('retries a failed upload with the same photo', () => {
+  test('retries a failed upload with the same photo', () => {
     expect(
       applyEvents(pressShutter, capturePhoto, failOffline, { type: 'retried' }),
     ).toEqual({
@@ -43,13 +43,23 @@ describe('reduceScan', () => {
     });
   });
 
-  it('starts a retake when a label photo is dismissed', () => {
+  test('starts a retake when a label photo is dismissed', () => {
     expect(
       applyEvents(pressShutter, capturePhoto, { type: 'dismissed' }),
     ).toEqual({ status: 'ready', isRetake: true });
   });
 
-  it('ignores a failure that arrives after a reset', () => {
+  test('starts a retake when a failed capture is dismissed', () => {
+    expect(
+      applyEvents(
+        pressShutter,
+        { type: 'failed', failure: 'captureFailed' },
+        { type: 'dismissed' },
+      ),
+    ).toEqual({ status: 'ready', isRetake: true });
+  });
+
+  test('ignores a failure that arrives after a reset', () => {
     expect(applyEvents(pressShutter, { type: 'reset' }, failOffline)).toBe(
       INITIAL_SCAN_STATE,
     );

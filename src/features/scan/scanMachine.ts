@@ -47,6 +47,13 @@ export function getPhoto(state: ScanState): Photo | null {
   return request?.kind === 'label' ? request.photo : null;
 }
 
+function isLabelAttempt(state: ScanState): boolean {
+  return (
+    getPhoto(state) !== null ||
+    (state.status === 'failed' && state.failure === 'captureFailed')
+  );
+}
+
 /** Returns `state` unchanged for an event that is not valid in it. */
 export function reduceScan(state: ScanState, event: ScanEvent): ScanState {
   const request = getRequest(state);
@@ -76,7 +83,7 @@ export function reduceScan(state: ScanState, event: ScanEvent): ScanState {
         ? { status: 'pending', request }
         : state;
     case 'dismissed':
-      return { status: 'ready', isRetake: request?.kind === 'label' };
+      return { status: 'ready', isRetake: isLabelAttempt(state) };
     case 'reset':
       return INITIAL_SCAN_STATE;
   }

@@ -39,10 +39,12 @@ export function useScanMachine(
           );
         }
       } catch {
-        dispatch({
-          type: 'failed',
-          failure: source === 'camera' ? 'captureFailed' : 'importFailed',
-        });
+        if (!signal.aborted) {
+          dispatch({
+            type: 'failed',
+            failure: source === 'camera' ? 'captureFailed' : 'importFailed',
+          });
+        }
       }
     },
   );

@@ -66,7 +66,7 @@ async function renderAfterFirstScan() {
 }
 
 describe('barcode scanning', () => {
-  it('makes one lookup for twenty frames and one misread', async () => {
+  test('makes one lookup for twenty frames and one misread', async () => {
     const { camera, getLookupCount } = await renderScanner();
 
     await showFrames(camera, '5012345678901', { frameCount: 1 });
@@ -80,7 +80,7 @@ describe('barcode scanning', () => {
     expect(getLookupCount()).toBe(1);
   });
 
-  it.each([
+  test.each([
     ['stays off-centre', { center: BELOW_CENTER, frameCount: 40 }],
     ['passes through the centre', { frameCount: DWELL_FRAME_COUNT - 1 }],
   ])('only offers a barcode that %s', async (_title, frameOptions) => {
@@ -93,7 +93,7 @@ describe('barcode scanning', () => {
     expect(getLookupCount()).toBe(0);
   });
 
-  it('opens an offered barcode when it moves to the centre', async () => {
+  test('opens an offered barcode when it moves to the centre', async () => {
     const { camera } = await renderScanner();
     await showFrames(camera, BARCODE, { center: BELOW_CENTER });
 
@@ -102,7 +102,7 @@ describe('barcode scanning', () => {
     expect(await screen.findByText('Protein Shake')).toBeOnTheScreen();
   });
 
-  it('opens a barcode at once when its position is unknown', async () => {
+  test('opens a barcode at once when its position is unknown', async () => {
     const { camera } = await renderScanner();
 
     await act(async () => camera.session.onBarcodeDetected(BARCODE));
@@ -110,7 +110,7 @@ describe('barcode scanning', () => {
     expect(await screen.findByText('Protein Shake')).toBeOnTheScreen();
   });
 
-  it('does not reopen a result that was opened from the offer', async () => {
+  test('does not reopen a result that was opened from the offer', async () => {
     const { camera, getLookupCount } = await renderScanner();
     await showFrames(camera, BARCODE, { center: BELOW_CENTER });
     await pressButton('Look it up');
@@ -121,13 +121,13 @@ describe('barcode scanning', () => {
     expect(getLookupCount()).toBe(1);
   });
 
-  it('ignores a QR code that is not a GS1 link', async () => {
+  test('ignores a QR code that is not a GS1 link', async () => {
     const { camera, getLookupCount } = await renderScanner();
     await showFrames(camera, 'https://example.com/win');
     expect(getLookupCount()).toBe(0);
   });
 
-  it('does not reopen a result while its barcode stays in view', async () => {
+  test('does not reopen a result while its barcode stays in view', async () => {
     const { camera, getLookupCount } = await renderAfterFirstScan();
 
     for (let repeatIndex = 0; repeatIndex < 4; repeatIndex++) {
@@ -138,28 +138,28 @@ describe('barcode scanning', () => {
     expect(getLookupCount()).toBe(1);
   });
 
-  it('reopens a result when the user accepts the offer', async () => {
+  test('reopens a result when the user accepts the offer', async () => {
     const { camera } = await renderAfterFirstScan();
     await showFrames(camera, BARCODE);
     await pressButton('Look it up');
     expect(await screen.findByText('Protein Shake')).toBeOnTheScreen();
   });
 
-  it('scans a barcode again after it has left the view', async () => {
+  test('scans a barcode again after it has left the view', async () => {
     const { camera } = await renderAfterFirstScan();
     await advanceTime(BARCODE_RESET_MS);
     await showFrames(camera, BARCODE);
     expect(await screen.findByText('Protein Shake')).toBeOnTheScreen();
   });
 
-  it('scans a different barcode immediately after a result', async () => {
+  test('scans a different barcode immediately after a result', async () => {
     const { camera, getLookupCount } = await renderAfterFirstScan();
     await showFrames(camera, '2000000000015');
     await screen.findByText('Protein Shake');
     expect(getLookupCount()).toBe(2);
   });
 
-  it('only offers a barcode during a label retake', async () => {
+  test('only offers a barcode during a label retake', async () => {
     const { camera, getLookupCount } = await renderScanner();
     await takePhoto(camera);
     await pressButton('Retake');
@@ -170,7 +170,7 @@ describe('barcode scanning', () => {
     expect(getLookupCount()).toBe(0);
   });
 
-  it('cancels a lookup when the shutter is pressed', async () => {
+  test('cancels a lookup when the shutter is pressed', async () => {
     const { camera, server } = await renderScanner({
       handlers: { 'GET /products': waitForAbort },
     });
@@ -184,7 +184,7 @@ describe('barcode scanning', () => {
     expect(server.getRequests('GET /products')[0].signal.aborted).toBe(true);
   });
 
-  it('opens the user’s own product without a request', async () => {
+  test('opens the user’s own product without a request', async () => {
     const { camera, getLookupCount } = await renderScanner({
       seed: ({ products }) =>
         products.createProduct(
@@ -198,7 +198,7 @@ describe('barcode scanning', () => {
     expect(getLookupCount()).toBe(0);
   });
 
-  it('opens a stored catalogue product while offline', async () => {
+  test('opens a stored catalogue product while offline', async () => {
     const { camera } = await renderScanner({
       conditions: { isOnline: false },
       seed: ({ products }) =>
@@ -208,7 +208,7 @@ describe('barcode scanning', () => {
     expect(await screen.findByText('Protein Shake')).toBeOnTheScreen();
   });
 
-  it('retries a failed lookup without another scan', async () => {
+  test('retries a failed lookup without another scan', async () => {
     const { camera, server } = await renderScanner({
       handlers: { 'GET /products': () => createErrorResponse(500, 'error') },
     });
@@ -221,7 +221,7 @@ describe('barcode scanning', () => {
     expect(await screen.findByText('Protein Shake')).toBeOnTheScreen();
   });
 
-  it('keeps the barcode for manual entry after a failed lookup', async () => {
+  test('keeps the barcode for manual entry after a failed lookup', async () => {
     const { camera } = await renderScanner({ conditions: { isOnline: false } });
     await showFrames(camera, BARCODE);
     await pressButton('Type ingredients');

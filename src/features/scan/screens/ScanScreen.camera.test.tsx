@@ -22,7 +22,7 @@ async function renderCamera() {
 beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 describe('camera permission', () => {
-  it('explains before asking, and starts the camera when granted', async () => {
+  test('explains before asking, and starts the camera when granted', async () => {
     const { dependencies } = await renderApp({
       conditions: { cameraPermission: 'undetermined' },
     });
@@ -36,7 +36,7 @@ describe('camera permission', () => {
     ).toBeOnTheScreen();
   });
 
-  it('opens the system settings when denied', async () => {
+  test('opens the system settings when denied', async () => {
     const { dependencies } = await renderApp({
       conditions: { cameraPermission: 'denied' },
     });
@@ -44,7 +44,7 @@ describe('camera permission', () => {
     expect(dependencies.systemLinks.openAppSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('starts the camera on return from the system settings', async () => {
+  test('starts the camera on return from the system settings', async () => {
     const { conditions } = await renderApp({
       conditions: { cameraPermission: 'denied' },
     });
@@ -61,7 +61,7 @@ describe('camera permission', () => {
 });
 
 describe('camera session', () => {
-  it('runs only while its tab is visible', async () => {
+  test('runs only while its tab is visible', async () => {
     const camera = await renderCamera();
     await openTab('Log');
     expect(camera.session).toBeNull();
@@ -70,13 +70,13 @@ describe('camera session', () => {
     expect(camera.session).not.toBeNull();
   });
 
-  it('stops while the app is in the background', async () => {
+  test('stops while the app is in the background', async () => {
     const camera = await renderCamera();
     await setAppState('background');
     expect(camera.session).toBeNull();
   });
 
-  it('can be restarted after it fails', async () => {
+  test('can be restarted after it fails', async () => {
     const camera = await renderCamera();
     await act(async () => camera.session.onUnavailable());
     expect(screen.getByText('No camera available')).toBeOnTheScreen();
@@ -86,7 +86,7 @@ describe('camera session', () => {
     expect(camera.session).not.toBeNull();
   });
 
-  it('focuses at the tapped point', async () => {
+  test('focuses at the tapped point', async () => {
     const camera = await renderCamera();
     await fireEvent.press(screen.getByTestId('camera-focus-area'), {
       nativeEvent: { pageX: 120, pageY: 300 },
@@ -96,13 +96,13 @@ describe('camera session', () => {
 });
 
 describe('torch', () => {
-  it('turns on', async () => {
+  test('turns on', async () => {
     const camera = await renderCamera();
     await pressButton('Turn torch on');
     expect(camera.session.isTorchOn).toBe(true);
   });
 
-  it('is off after the user leaves the tab', async () => {
+  test('is off after the user leaves the tab', async () => {
     const camera = await renderCamera();
     await pressButton('Turn torch on');
     await openTab('Log');
@@ -110,7 +110,7 @@ describe('torch', () => {
     expect(camera.session.isTorchOn).toBe(false);
   });
 
-  it('explains when the camera has none', async () => {
+  test('explains when the camera has none', async () => {
     const camera = await renderCamera();
     await pressButton('Turn torch on');
 

@@ -6,6 +6,7 @@ import {
   waitForAbort,
 } from '../../../../dev/testing/fakeServer';
 import {
+  advanceTime,
   openTab,
   pressButton,
   renderApp,
@@ -25,7 +26,7 @@ async function renderReader(handler, conditions = {}) {
 }
 
 describe('label reading', () => {
-  it('opens the result of a read label', async () => {
+  test('opens the result of a read label', async () => {
     const { camera, readStores } = await renderReader(respondWithCream);
 
     await takePhoto(camera);
@@ -36,14 +37,14 @@ describe('label reading', () => {
     ]);
   });
 
-  it('discards the photo after reading it', async () => {
+  test('discards the photo after reading it', async () => {
     const { camera } = await renderReader(respondWithCream);
     const photo = await takePhoto(camera);
     await screen.findByText('Scanned label');
     expect(photo.discard).toHaveBeenCalledTimes(1);
   });
 
-  it('reads a gallery photo when the camera is denied', async () => {
+  test('reads a gallery photo when the camera is denied', async () => {
     const { camera } = await renderReader(respondWithCream, {
       cameraPermission: 'denied',
     });
@@ -52,7 +53,7 @@ describe('label reading', () => {
     expect(await screen.findByText('Scanned label')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['Cancel is pressed', () => pressButton('Cancel')],
     ['the user leaves the tab', () => openTab('Log')],
   ])(
@@ -69,7 +70,7 @@ describe('label reading', () => {
     },
   );
 
-  it('discards a photo that arrives after the user leaves the tab', async () => {
+  test('discards a photo that arrives after the user leaves the tab', async () => {
     const { camera, server } = await renderReader(respondWithCream);
     const photo = await preparePhoto(camera);
     let finishCapture;
@@ -87,22 +88,41 @@ describe('label reading', () => {
     expect(server.getRequests(LABEL_ROUTE)).toHaveLength(0);
   });
 
-  it('says when reading is slow', async () => {
+  test('ignores the failure of an abandoned capture during the next scan', async () => {
+    const { camera } = await renderReader(waitForAbort);
+    let failCapture;
+    await act(async () =>
+      camera.scene.setState({
+        takePhoto: () =>
+          new Promise((_resolve, reject) => (failCapture = reject)),
+      }),
+    );
+    await pressButton('Take photo');
+    await openTab('Log');
+    await openTab('Scan');
+    await takePhoto(camera);
+
+    await act(async () => failCapture(new Error('Capture aborted')));
+
+    expect(screen.getByText('Reading ingredients…')).toBeOnTheScreen();
+  });
+
+  test('says when reading is slow', async () => {
     const { camera } = await renderReader(waitForAbort);
     await takePhoto(camera);
-    await act(() => jest.advanceTimersByTimeAsync(SLOW_READING_MS));
+    await advanceTime(SLOW_READING_MS);
     expect(screen.getByText(/taking longer than usual/)).toBeOnTheScreen();
   });
 
-  it('offers a retry after a timeout', async () => {
+  test('offers a retry after a timeout', async () => {
     const { camera } = await renderReader(waitForAbort);
     await takePhoto(camera);
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    await advanceTime(30_000);
     expect(screen.getByText('That took too long')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
-  it('keeps the photo for a retry while offline', async () => {
+  test('keeps the photo for a retry while offline', async () => {
     const { camera, conditions } = await renderReader(respondWithCream, {
       isOnline: false,
     });
@@ -116,7 +136,7 @@ describe('label reading', () => {
     expect(await screen.findByText('Scanned label')).toBeOnTheScreen();
   });
 
-  it('offers manual entry when the server refuses the photo', async () => {
+  test('offers manual entry when the server refuses the photo', async () => {
     const { camera } = await renderReader(() =>
       createErrorResponse(400, 'invalid_photo'),
     );
@@ -128,7 +148,7 @@ describe('label reading', () => {
     expect(await screen.findByText('Add product')).toBeOnTheScreen();
   });
 
-  it('offers the gallery in place of a retake when there is no camera', async () => {
+  test('offers the gallery in place of a retake when there is no camera', async () => {
     const { camera } = await renderReader(
       () => createErrorResponse(422, 'blurred'),
       { cameraPermission: 'unavailable' },
@@ -140,7 +160,7 @@ describe('label reading', () => {
     ).toBeOnTheScreen();
   });
 
-  it('reports a camera that fails to take the photo', async () => {
+  test('reports a camera that fails to take the photo', async () => {
     await renderReader(respondWithCream);
     await pressButton('Take photo');
     expect(
