@@ -2,16 +2,16 @@ import { MAX_SEVERITY } from '../../domain/diary/diary';
 
 export const PLOT_HEIGHT = 132;
 const MAX_BAR_WIDTH = 18;
-const BAR_SHARE = 0.62;
+const BAR_WIDTH_RATIO = 0.62;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
 /** Each day has an equal column, with its bar and its point in the middle. */
 export function getBarWidth(columnWidth: number): number {
-  return Math.min(MAX_BAR_WIDTH, columnWidth * BAR_SHARE);
+  return Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_RATIO);
 }
 
 export function getDayIndex(

@@ -25,7 +25,7 @@ export function useInsightsSelection({
   route,
 }: TabScreenProps<'Insights'>): InsightsSelection {
   const getAnalysis = useDiaryAnalysis();
-  const [dayCount, selectRange] = useState<RangeDayCount>(30);
+  const [dayCount, setDayCount] = useState<RangeDayCount>(30);
   const [factorKey, selectSuspect] = useState<string | null>(null);
   const isFocused = useIsFocused();
   const triggerKey = route.params?.triggerKey;
@@ -37,11 +37,17 @@ export function useInsightsSelection({
     }
     const trigger = findPersonalTrigger([triggerKey], getAnalysis);
     if (trigger) {
-      selectRange(trigger.dayCount);
+      setDayCount(trigger.dayCount);
       selectSuspect(triggerKey);
     }
     navigation.setParams({ triggerKey: undefined });
   }, [getAnalysis, isFocused, navigation, triggerKey]);
+
+  function selectRange(nextDayCount: RangeDayCount): void {
+    setDayCount(nextDayCount);
+    // A selection that has left this range's suspects could match in the next.
+    selectSuspect(null);
+  }
 
   const analysis = getAnalysis(dayCount);
   // A sheet is a window of its own, which would cover the next screen. The
