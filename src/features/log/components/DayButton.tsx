@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
+import { getSeverityTone } from '../../../components/severityAppearance';
 import { ThemedText } from '../../../components/ThemedText';
 import { TouchTarget } from '../../../components/TouchTarget';
 import { WEEK_LENGTH } from '../../../domain/diary/calendar';
@@ -11,7 +12,6 @@ import { isSkinCheckEmpty } from '../../../domain/diary/skinCheck';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../../../theme/dimensions';
 import { useDiaryDay } from '../hooks/useDiaryDay';
-import { getSeverityTone } from '../../../components/severityAppearance';
 import { DayDot } from './DayDot';
 
 /** A row of seven days. On a 320-point screen it extends into the gutter. */

@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { getSeverityTone } from '../../../components/severityAppearance';
 import { ThemedText } from '../../../components/ThemedText';
 import { TouchTarget } from '../../../components/TouchTarget';
 import { MAX_SEVERITY } from '../../../domain/diary/diary';
@@ -9,7 +10,6 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../../../theme/dimensions';
 import { toneColorNames } from '../../../theme/palette';
 import { useTheme } from '../../../theme/useTheme';
-import { getSeverityTone } from '../../../components/severityAppearance';
 
 const THUMB_SIZE = 24;
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { formatSeverity } from '../../../components/severityAppearance';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { TextField } from '../../../components/TextField';
 import { ThemedText } from '../../../components/ThemedText';
@@ -10,13 +11,12 @@ import { getSeverityDescription } from '../../../domain/diary/severity';
 import { isSkinCheckEmpty } from '../../../domain/diary/skinCheck';
 import { spacing } from '../../../theme/dimensions';
 import { useSkinCheck } from '../hooks/useSkinCheck';
-import { formatSeverity } from '../../../components/severityAppearance';
 import { SaveFailureBanner } from './SaveFailureBanner';
 import { SeveritySlider } from './SeveritySlider';
 import { SkinCheckTags } from './SkinCheckTags';
 import { TextLink } from './TextLink';
 
-const MIN_COUNTED_NOTE_LENGTH = MAX_NOTE_LENGTH - 100;
+const NOTE_COUNTER_THRESHOLD = MAX_NOTE_LENGTH - 100;
 
 function formatSaveStatus(skinCheck: SkinCheck): string {
   if (isSkinCheckEmpty(skinCheck)) {
@@ -84,7 +84,7 @@ export function SkinCheckSection({
             value={note}
             maxLength={MAX_NOTE_LENGTH}
             hint={
-              note.length >= MIN_COUNTED_NOTE_LENGTH
+              note.length >= NOTE_COUNTER_THRESHOLD
                 ? `${note.length} of ${MAX_NOTE_LENGTH} characters`
                 : undefined
             }

@@ -14,8 +14,8 @@ export function WeekStrip(props: DaySelectionProps): ReactElement {
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) > SWIPE_DISTANCE) {
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && Math.abs(translationX) > SWIPE_DISTANCE) {
         onSelect(
           addLocalDays(selectedDate, -Math.sign(translationX) * WEEK_LENGTH),
         );
