@@ -14,6 +14,7 @@ import { systemLinks } from '../platform/native/systemLinks';
 import { TimePicker } from '../platform/native/TimePicker';
 import { unavailableBilling } from '../platform/native/unavailableBilling';
 
+// Created on import, so that it exists when Android runs the bundle headless.
 const reminders = createReminders();
 
 export function createDeviceDependencies(apiBaseUrl: string): AppDependencies {

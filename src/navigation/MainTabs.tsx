@@ -4,12 +4,12 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useEffect } from 'react';
 import { hideToast } from '../components/ToastHost';
+import { formatLocalDate } from '../domain/diary/localDate';
 import { InsightsScreen } from '../features/insights/screens/InsightsScreen';
 import { LogScreen } from '../features/log/screens/LogScreen';
 import { ScanScreen } from '../features/scan/screens/ScanScreen';
 import { SearchScreen } from '../features/search/screens/SearchScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
-import { formatLocalDate } from '../domain/diary/localDate';
 import { useServices } from '../hooks/useServices';
 import { useSubscription } from '../hooks/useSubscription';
 import { darkTheme, ThemeOverrideContext } from '../theme/useTheme';

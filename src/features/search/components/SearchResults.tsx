@@ -1,10 +1,6 @@
-import Plus from 'lucide-react-native/icons/plus';
-import ScanLine from 'lucide-react-native/icons/scan-line';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { ActivityIndicator, FlatList, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
-import { EmptyState } from '../../../components/EmptyState';
 import { FadeInView } from '../../../components/FadeInView';
 import { RowSeparator } from '../../../components/RowGroup';
 import { SkeletonRows } from '../../../components/Skeleton';
@@ -16,30 +12,21 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, spacing } from '../../../theme/dimensions';
 import { useTheme } from '../../../theme/useTheme';
 import { useProductSearch } from '../hooks/useProductSearch';
+import { type NoResultsActions, NoResultsState } from './NoResultsState';
 import { SearchFailureBanner } from './SearchFailureBanner';
 import { SearchResultRow } from './SearchResultRow';
 
-interface SearchResultsProps {
+interface SearchResultsProps extends NoResultsActions {
   query: string;
   filter: CategoryFilter;
   onOpen(product: Product): void;
-  onClearFilter(): void;
-  onAddManually(): void;
-  onPhotographLabel(): void;
-}
-
-function formatNoMatchMessage(query: string): string {
-  const advice = query.includes(' ') ? 'Try fewer words, or add' : 'Add';
-  return `We couldn’t find “${query}”. ${advice} it with its ingredients and we’ll score it.`;
 }
 
 export function SearchResults({
   query,
   filter,
   onOpen,
-  onClearFilter,
-  onAddManually,
-  onPhotographLabel,
+  ...actions
 }: SearchResultsProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -80,40 +67,6 @@ export function SearchResults({
     </View>
   );
 
-  const emptyContent = (
-    <EmptyState
-      icon={SearchX}
-      title={failure ? 'Not saved on this phone' : 'No match yet'}
-      message={
-        failure
-          ? 'You can still add it yourself and get a score straight away.'
-          : formatNoMatchMessage(matchedQuery)
-      }
-    >
-      <ActionButton
-        label="Add product manually"
-        icon={Plus}
-        onPress={onAddManually}
-      />
-      {!failure && (
-        <ActionButton
-          label="Photograph the label"
-          icon={ScanLine}
-          variant="secondary"
-          onPress={onPhotographLabel}
-        />
-      )}
-      {filter !== 'all' && (
-        <ActionButton
-          label="Search all categories"
-          variant="plain"
-          isCompact
-          onPress={onClearFilter}
-        />
-      )}
-    </EmptyState>
-  );
-
   const footer = search.hasNextPage ? (
     <ActivityIndicator
       aria-label="Loading more results"
@@ -125,7 +78,7 @@ export function SearchResults({
       label="Not here? Add it yourself"
       variant="plain"
       isCompact
-      onPress={onAddManually}
+      onPress={actions.onAddManually}
       style={styles.footer}
     />
   );
@@ -154,7 +107,14 @@ export function SearchResults({
           </View>
         )}
         ListHeaderComponent={header}
-        ListEmptyComponent={emptyContent}
+        ListEmptyComponent={
+          <NoResultsState
+            query={matchedQuery}
+            filter={filter}
+            hasRequestFailed={failure !== null}
+            {...actions}
+          />
+        }
         ListFooterComponent={products.length > 0 ? footer : null}
         onEndReached={search.loadNextPage}
         onEndReachedThreshold={0.5}

@@ -1,5 +1,5 @@
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';

@@ -1,10 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   type InfiniteData,
   keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useIsFocused } from '@react-navigation/native';
 import type { Product } from '../../../domain/products/product';
 import type { CategoryFilter } from '../../../domain/search/searchStoredProducts';
 import { useIsOnline } from '../../../hooks/useIsOnline';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-/** Returns `text` once it has been stable for `delayMs`, and '' until then. */
+/** Returns the last `text` that was stable for `delayMs`; '' before the first. */
 export function useDebouncedText(text: string, delayMs: number): string {
   const [debouncedText, setDebouncedText] = useState('');
   useEffect(() => {

@@ -15,7 +15,7 @@ import {
   renderApp,
 } from '../../../../dev/testing/renderApp';
 
-const SEARCH = 'GET /products/search';
+const SEARCH_ROUTE = 'GET /products/search';
 
 function createPage(names, fields = {}) {
   const results = names.map(name => createCatalogueProduct({ name }));
@@ -29,13 +29,13 @@ function createPage(names, fields = {}) {
 
 async function renderSearch(handleSearch, options = {}) {
   const app = await renderApp({
-    handlers: { [SEARCH]: handleSearch },
+    handlers: { [SEARCH_ROUTE]: handleSearch },
     ...options,
   });
   await openTab('Search');
   const getParameters = name =>
     app.server
-      .getRequests(SEARCH)
+      .getRequests(SEARCH_ROUTE)
       .map(request => new URL(request.url).searchParams.get(name));
   return { ...app, getParameters };
 }
@@ -175,25 +175,17 @@ test("scores a catalogue row with the user's override", async () => {
     name: 'Shake',
     ingredientsText: 'Skim milk, whey',
   });
-  await renderSearch(
-    () =>
-      createJsonResponse({
-        results: [shake],
-        correctedQuery: null,
-        nextOffset: null,
-      }),
-    {
-      seed({ products }) {
-        products.recordView(products.convertCatalogueProduct(shake));
-        products.updateProduct(shake.id, {
-          override: {
-            ingredients: ['Water'],
-            editedAt: new Date().toISOString(),
-          },
-        });
-      },
+  await renderSearch(() => createPage([], { results: [shake] }), {
+    seed({ products }) {
+      products.recordView(products.convertCatalogueProduct(shake));
+      products.updateProduct(shake.id, {
+        override: {
+          ingredients: ['Water'],
+          editedAt: new Date().toISOString(),
+        },
+      });
     },
-  );
+  });
 
   await typeQuery('shake');
 
@@ -210,7 +202,7 @@ test('opens a result without a second product request', async () => {
     await screen.findByRole('button', { name: 'Full breakdown' }),
   ).toBeVisible();
   expect([
-    ...server.getRequests(SEARCH),
+    ...server.getRequests(SEARCH_ROUTE),
     ...server.getRequests('GET /products'),
   ]).toHaveLength(1);
 });

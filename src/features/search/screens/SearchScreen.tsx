@@ -1,8 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '../../../components/IconButton';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { SegmentedControl } from '../../../components/SegmentedControl';

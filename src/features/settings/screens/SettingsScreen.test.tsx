@@ -75,15 +75,22 @@ describe('reminder', () => {
     expect(reminders.getScheduledReminder()).toBeNull();
   });
 
-  test('stays off and links to the system settings when permission is denied', async () => {
+  test('stays off when permission is denied', async () => {
+    await renderSettings({ conditions: { areNotificationsAllowed: false } });
+
+    await setReminderEnabled(true);
+
+    expect(screen.getByRole('switch')).not.toBeChecked();
+  });
+
+  test('links to the system settings when permission is denied', async () => {
     const { systemLinks } = await renderSettings({
       conditions: { areNotificationsAllowed: false },
     });
-
     await setReminderEnabled(true);
+
     await pressButton(/Notifications are off/);
 
-    expect(screen.getByRole('switch')).not.toBeChecked();
     expect(systemLinks.openAppSettings).toHaveBeenCalled();
   });
 
