@@ -11,6 +11,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
@@ -44,7 +45,8 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, spacing.lg);
-  const translateY = useSharedValue(useWindowDimensions().height / 2);
+  const slideDistance = useWindowDimensions().height / 2;
+  const translateY = useSharedValue(useReducedMotion() ? 0 : slideDistance);
   useEffect(() => {
     translateY.set(withSpring(0, SPRING_CONFIG));
   }, [translateY]);

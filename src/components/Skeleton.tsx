@@ -10,6 +10,8 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../theme/dimensions';
 import { RowGroup } from './RowGroup';
 
+const PULSE_DURATION_MS = 700;
+
 interface SkeletonBlockProps {
   width: DimensionValue;
   height: number;
@@ -20,9 +22,12 @@ export function SkeletonBlock({
   height,
 }: SkeletonBlockProps): ReactElement {
   const styles = useStyles();
-  const opacity = useSharedValue(0.5);
+  // Under Reduce Motion a repeating animation stays at its initial value.
+  const opacity = useSharedValue(1);
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(1, { duration: 700 }), -1, true));
+    opacity.set(
+      withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true),
+    );
   }, [opacity]);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (

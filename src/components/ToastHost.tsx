@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
@@ -18,6 +19,9 @@ import { ThemedText } from './ThemedText';
 
 // Clears the tab bar and the two-row footer of Product Result.
 const BOTTOM_CLEARANCE = 128;
+
+// The library slides with React Native's Animated, which ignores Reduce Motion.
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 interface ToastAction {
   label: string;
@@ -86,12 +90,14 @@ const toastConfig: ToastConfig = {
 export function ToastHost(): ReactElement {
   const bottomInset = useTabBarOffset();
   const { isDark } = useTheme();
+  const isMotionReduced = useReducedMotion();
   return (
     <ThemeOverrideContext value={isDark ? lightTheme : darkTheme}>
       <Toast
         config={toastConfig}
         type="notice"
         position="bottom"
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
         bottomOffset={bottomInset + BOTTOM_CLEARANCE}
       />
     </ThemeOverrideContext>
