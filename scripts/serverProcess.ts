@@ -4,7 +4,7 @@ import path from 'node:path';
 import { parseEnv } from 'node:util';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
-export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
+const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
 
 const BINARY_DIRECTORY = path.join(SERVER_DIRECTORY, '.venv/bin');
 

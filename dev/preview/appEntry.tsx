@@ -1,6 +1,6 @@
 import './setUpPlatform';
 import { createRoot } from 'react-dom/client';
-import { version } from '../../package.json';
+import appConfig from '../../app.json';
 import { AppRoot } from '../../src/app/AppRoot';
 import type { AppDependencies } from '../../src/platform/dependencies';
 import { applyScenarios } from '../devControls';
@@ -61,7 +61,7 @@ if (fontScale !== 1) {
 
 const dependencies: AppDependencies = {
   apiBaseUrl: `${location.origin}/api`,
-  appVersion: version,
+  appVersion: appConfig.version,
   billing,
   camera,
   dialogs,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { showToast } from '../../src/components/ToastHost';
 import type { FileSharing } from '../../src/platform/fileSharing';
 import type { KeyValueStorage } from '../../src/platform/storage';
 import type { SystemLinks } from '../../src/platform/systemLinks';
 import type { TimePickerProps } from '../../src/platform/timePicker';
-import { showToast } from '../../src/components/ToastHost';
 import { useTheme } from '../../src/theme/useTheme';
 
 export function createBrowserStorage(name: string): KeyValueStorage {

@@ -1,7 +1,7 @@
 import { benchmarkScenarios } from './benchmarkScenarios';
 import { insightsScenarios } from './insightsScenarios';
-import { productScenarios } from './productScenarios';
 import { logScenarios } from './logScenarios';
+import { productScenarios } from './productScenarios';
 import type { Scenario } from './scenario';
 import { subscriptionScenarios } from './subscriptionScenarios';
 

@@ -26,7 +26,7 @@ export function createSkinCheck(overrides: Partial<SkinCheck> = {}): SkinCheck {
 /** Makes writes to keys that start with `keyPrefix` fail. Returns the undo. */
 export function failWrites(
   storage: KeyValueStorage,
-  keyPrefix: string,
+  keyPrefix = '',
 ): () => void {
   const { set } = storage;
   storage.set = (key, value) => {

@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { CatalogueProduct } from '../../src/api/types';
 import type { Recipe } from '../../src/domain/diary/diary';
 import type { Product } from '../../src/domain/products/product';
-import type { AppDependencies } from '../../src/platform/dependencies';
 import type { ProductDraft } from '../../src/store/productStore';
 import { createCatalogueProduct, createProductDraft } from './factories';
 import { openTab, pressButton, renderApp } from './renderApp';
@@ -23,12 +22,6 @@ export const typeText = (label: string, text: string): Promise<void> =>
 
 export const selectOption = (name: string): Promise<void> =>
   fireEvent.press(screen.getByRole('radio', { name }));
-
-export function failStorageWrites({ storage }: AppDependencies): void {
-  jest.spyOn(storage, 'set').mockImplementation(() => {
-    throw new Error('Storage is full');
-  });
-}
 
 /**
  * Renders the app on the Product Result of a stored product. `draft` makes it

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { radii, sizes } from '../theme/dimensions';
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { radii, sizes } from '../theme/dimensions';
 import { useTheme } from '../theme/useTheme';
 import { TouchTarget } from './TouchTarget';
 

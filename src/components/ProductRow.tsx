@@ -3,11 +3,11 @@ import type { Product } from '../domain/products/product';
 import { getDisplayScore, scoreProduct } from '../domain/products/scoreProduct';
 import { IconTile } from './IconTile';
 import { ListRow, type ListRowProps } from './ListRow';
-import { ScoreChip } from './ScoreChip';
 import {
   formatScoreLabel,
   productCategoryAppearances,
 } from './scoreAppearance';
+import { ScoreChip } from './ScoreChip';
 
 interface ProductRowProps extends Pick<
   ListRowProps,

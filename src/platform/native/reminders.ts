@@ -10,8 +10,8 @@ import notifee, {
 import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
 import { Platform } from 'react-native';
-import type { DailyReminder, Reminders } from '../reminders';
 import { lightColors } from '../../theme/palette';
+import type { DailyReminder, Reminders } from '../reminders';
 
 const REMINDER_ID = 'daily-reminder';
 

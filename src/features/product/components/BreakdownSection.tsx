@@ -9,14 +9,14 @@ import { formatCount } from '../../../domain/formatCount';
 import type { FlagGroup } from '../../../domain/scoring/groupFlags';
 import type { Flag } from '../../../domain/scoring/types';
 import { sizes, spacing } from '../../../theme/dimensions';
+import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 import {
   formatDeduction,
   formatOrdinal,
   getPointsTone,
 } from '../flagPresentation';
-import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 import { DeductionText } from './DeductionText';
-import { RatingMeter } from './LevelMeter';
+import { RatingMeter } from './RatingMeter';
 
 function formatFlagNote({ position, isHalved, reason }: Flag): string | null {
   if (position === null) {

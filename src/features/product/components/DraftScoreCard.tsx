@@ -6,9 +6,9 @@ import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
 import { radii, spacing } from '../../../theme/dimensions';
 import { toneColorNames } from '../../../theme/palette';
+import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 import { useTheme } from '../../../theme/useTheme';
 import { formatDeduction } from '../flagPresentation';
-import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 
 /** A null score is an unrated one. */
 interface DraftScoreCardProps {

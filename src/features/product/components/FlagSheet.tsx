@@ -19,7 +19,8 @@ import { sizes, spacing } from '../../../theme/dimensions';
 import { useTheme } from '../../../theme/useTheme';
 import { describePointsCalculation, getPointsTone } from '../flagPresentation';
 import { DeductionText } from './DeductionText';
-import { LevelMeter, RatingMeter } from './LevelMeter';
+import { LevelMeter } from './LevelMeter';
+import { RatingMeter } from './RatingMeter';
 
 const evidenceLevels: Record<
   EvidenceGrade,

@@ -11,8 +11,8 @@ import {
 import { findReplacementError } from '../../../domain/products/ingredientEdits';
 import { ingredientsTextSchema } from '../../../domain/products/productForm';
 import type { ProductCategory } from '../../../domain/scoring/types';
-import { sizes, spacing } from '../../../theme/dimensions';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
+import { sizes, spacing } from '../../../theme/dimensions';
 
 const MAX_SUGGESTION_COUNT = 8;
 

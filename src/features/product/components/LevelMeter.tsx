@@ -1,13 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '../../../components/ThemedText';
-import type { Flag } from '../../../domain/scoring/types';
 import { radii, spacing } from '../../../theme/dimensions';
 import { type Tone, toneColorNames } from '../../../theme/palette';
 import { useTheme } from '../../../theme/useTheme';
-import { getPointsTone } from '../flagPresentation';
-
-const MAX_COMEDOGENIC_RATING = 5;
 
 interface LevelMeterProps {
   level: number;
@@ -41,19 +37,6 @@ export function LevelMeter({
         {label}
       </ThemedText>
     </View>
-  );
-}
-
-/** Renders nothing for a flag without a comedogenic rating. */
-export function RatingMeter({ flag }: { flag: Flag }): ReactElement | null {
-  const rating = flag.comedogenicRating;
-  return rating === null ? null : (
-    <LevelMeter
-      level={rating}
-      maxLevel={MAX_COMEDOGENIC_RATING}
-      tone={getPointsTone(flag.fullPoints)}
-      label={`${rating}/${MAX_COMEDOGENIC_RATING}`}
-    />
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { productCategoryAppearances } from '../../../components/scoreAppearance';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -59,29 +59,7 @@ export function ProductDetailsFields(): ReactElement {
   );
 }
 
-/** Renders nothing for skincare, whose score ignores sugars. */
-export function SugarsField(): ReactElement | null {
-  const category = useWatch<ProductDetailsInput, 'category'>({
-    name: 'category',
-  });
-  return category === 'skincare' ? null : (
-    <FormTextField
-      name="sugarsText"
-      label={`Sugars per 100 ${category === 'drink' ? 'ml' : 'g'}`}
-      placeholder="Optional"
-      hint="In the nutrition table, under “of which sugars”."
-      inputMode="decimal"
-      trailing={
-        <ThemedText color="mutedText" style={styles.unit}>
-          g
-        </ThemedText>
-      }
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   field: { gap: 6 },
   label: { paddingHorizontal: spacing.xs },
-  unit: { paddingRight: spacing.lg },
 });

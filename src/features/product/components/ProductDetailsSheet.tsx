@@ -9,7 +9,8 @@ import type { Product } from '../../../domain/products/product';
 import { productDetailsSchema } from '../../../domain/products/productForm';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 import { useSaveProductEdit } from '../hooks/useSaveProductEdit';
-import { ProductDetailsFields, SugarsField } from './ProductDetailsFields';
+import { ProductDetailsFields } from './ProductDetailsFields';
+import { SugarsField } from './SugarsField';
 
 interface ProductDetailsSheetProps {
   product: Product;

@@ -17,8 +17,8 @@ import type { ScoreBand } from '../../../domain/scoring/types';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../../../theme/dimensions';
 import { toneColorNames } from '../../../theme/palette';
-import { useTheme } from '../../../theme/useTheme';
 import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
+import { useTheme } from '../../../theme/useTheme';
 
 const MAX_HEADING_NAME_LENGTH = 32;
 

@@ -10,8 +10,8 @@ import {
   getTimestampDate,
 } from '../../../domain/diary/timestamp';
 import type { Product } from '../../../domain/products/product';
-import { trySave } from '../../../services/trySave';
 import { useServices } from '../../../hooks/useServices';
+import { trySave } from '../../../services/trySave';
 
 /**
  * Returns a function that logs `product` and shows a toast that leads to the

@@ -15,13 +15,15 @@ export function useSaveProductEdit(
   const { platform, stores } = useServices();
   const { diary, products } = stores;
 
-  async function getEditKind(edited: Product): Promise<EditKind | null> {
+  async function resolveEditKind(
+    editedProduct: Product,
+  ): Promise<EditKind | null> {
     const isSameRecipe =
-      edited.sugars_g === product.sugars_g &&
-      areListsEqual(getIngredients(edited), getIngredients(product));
+      editedProduct.sugars_g === product.sugars_g &&
+      areListsEqual(getIngredients(editedProduct), getIngredients(product));
     if (
       isSameRecipe ||
-      edited.category !== product.category ||
+      editedProduct.category !== product.category ||
       !diary.hasProductEntries(product.id)
     ) {
       return 'correction';
@@ -39,15 +41,15 @@ export function useSaveProductEdit(
   }
 
   return async changes => {
-    const edited = { ...product, ...changes };
-    const editKind = await getEditKind(edited);
+    const editedProduct = { ...product, ...changes };
+    const editKind = await resolveEditKind(editedProduct);
     if (editKind === null) {
       return 'cancelled';
     }
     const isSaved = trySave(() => {
       // The product is written last, so a retry after a failure repeats both.
       if (editKind === 'correction') {
-        diary.correctRecipe(product, edited);
+        diary.correctRecipe(product, editedProduct);
       }
       products.updateProduct(product.id, changes);
     });

@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { showBarcode, takePhoto } from '../../../../dev/testing/cameraActions';
+import { failWrites } from '../../../../dev/testing/diaryFactories';
 import { createJsonResponse } from '../../../../dev/testing/fakeServer';
-import {
-  failStorageWrites,
-  selectOption,
-  typeText,
-} from '../../../../dev/testing/productActions';
+import { selectOption, typeText } from '../../../../dev/testing/productActions';
 import {
   openTab,
   pressButton,
@@ -64,7 +61,7 @@ test('keeps the form when the save fails', async () => {
   const { dependencies } = await openForm();
   await typeText('Name', 'Flapjack');
   await typeText('Ingredients', 'Oats');
-  failStorageWrites(dependencies);
+  failWrites(dependencies.storage);
 
   await pressButton('Save');
 

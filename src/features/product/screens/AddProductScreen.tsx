@@ -8,17 +8,15 @@ import {
   newProductSchema,
   parseSugars,
 } from '../../../domain/products/productForm';
+import { useUnsavedChangesGuard } from '../../../hooks/useDiscardConfirmation';
 import { useOpenProduct } from '../../../hooks/useOpenProduct';
 import { useServices } from '../../../hooks/useServices';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { trySave } from '../../../services/trySave';
 import { IngredientsTextField } from '../components/IngredientsTextField';
 import { PhotographPrompt } from '../components/PhotographPrompt';
-import {
-  ProductDetailsFields,
-  SugarsField,
-} from '../components/ProductDetailsFields';
-import { useUnsavedChangesGuard } from '../../../hooks/useDiscardConfirmation';
+import { ProductDetailsFields } from '../components/ProductDetailsFields';
+import { SugarsField } from '../components/SugarsField';
 
 export function AddProductScreen({
   navigation,

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { failWrites } from '../../../../dev/testing/diaryFactories';
 import {
-  failStorageWrites,
   renderProductResult,
   typeText,
 } from '../../../../dev/testing/productActions';
@@ -121,7 +121,7 @@ test('saves nothing when the draft is discarded', async () => {
 test('keeps the draft when the save fails', async () => {
   const { dependencies } = await openEditor();
   await pressButton('Delete Coconut Oil');
-  failStorageWrites(dependencies);
+  failWrites(dependencies.storage);
 
   await pressButton('Save');
 

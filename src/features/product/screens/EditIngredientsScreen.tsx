@@ -16,19 +16,19 @@ import {
   scoreProduct,
 } from '../../../domain/products/scoreProduct';
 import { calculateScore } from '../../../domain/scoring/calculateScore';
+import { useUnsavedChangesGuard } from '../../../hooks/useDiscardConfirmation';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { DraftIngredientList } from '../components/DraftIngredientList';
 import { DraftScoreCard } from '../components/DraftScoreCard';
 import { IngredientSheet } from '../components/IngredientSheet';
 import { StoredProductGuard } from '../components/StoredProductGuard';
-import { useUnsavedChangesGuard } from '../../../hooks/useDiscardConfirmation';
 import { useIngredientDraft } from '../hooks/useIngredientDraft';
 import { useSaveProductEdit } from '../hooks/useSaveProductEdit';
 
 function IngredientEditor({ product }: { product: Product }): ReactElement {
   const navigation = useNavigation();
   const draft = useIngredientDraft(getIngredients(product));
-  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const [editingIndex, setEditingIndex] = useState<number | null>(null);
   const isDirty = !areListsEqual(draft.texts, getIngredients(product));
   const disableGuard = useUnsavedChangesGuard(isDirty);
   const saveEdit = useSaveProductEdit(product);
@@ -85,15 +85,15 @@ function IngredientEditor({ product }: { product: Product }): ReactElement {
         product={product}
         draft={draft}
         result={result}
-        onEditRow={setEditedIndex}
+        onEditRow={setEditingIndex}
       />
-      {editedIndex !== null && (
+      {editingIndex !== null && (
         <IngredientSheet
           ingredients={draft.texts}
-          index={editedIndex}
+          index={editingIndex}
           category={product.category}
-          onSubmit={texts => draft.replaceRow(editedIndex, texts)}
-          onClose={() => setEditedIndex(null)}
+          onSubmit={texts => draft.replaceRow(editingIndex, texts)}
+          onClose={() => setEditingIndex(null)}
         />
       )}
     </ScreenLayout>

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { failWrites } from '../../../../dev/testing/diaryFactories';
 import { createCatalogueProduct } from '../../../../dev/testing/factories';
 import {
   createErrorResponse,
   createJsonResponse,
 } from '../../../../dev/testing/fakeServer';
 import {
-  failStorageWrites,
   renderProductResult,
   selectOption,
   typeText,
@@ -237,7 +237,7 @@ describe('user product', () => {
     const { dependencies } = await renderProductResult({ draft: {} });
     await openDetails();
     await typeText('Name', 'Breakfast Shake');
-    failStorageWrites(dependencies);
+    failWrites(dependencies.storage);
 
     await pressButton('Save');
 
