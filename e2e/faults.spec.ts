@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { logProduct } from './support/log';
 
 const API_URL = '**/api/**';
 
@@ -72,11 +73,8 @@ test('a corrupt stored product leaves the rest of the data usable', async ({
   page,
 }) => {
   await app.launch();
-  for (const name of ['Apple', 'Latte']) {
-    await app.openProduct(name);
-    await app.pressButton('Log it');
-    await app.pressButton('Back');
-  }
+  await logProduct(app, 'Apple');
+  await logProduct(app, 'Latte');
   await page.evaluate(() => {
     const [key, text] = Object.entries(localStorage).find(([, value]) =>
       value.includes('"name":"Apple"'),

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from './support/fixtures';
+import { logProduct } from './support/log';
 
 function readToken(page) {
   return page.evaluate(
@@ -10,9 +11,7 @@ function readToken(page) {
 
 test('the exported CSV holds a logged product', async ({ app, page }) => {
   await app.launch();
-  await app.openProduct('Whole milk');
-  await app.pressButton('Log it');
-  await app.pressButton('Back');
+  await logProduct(app, 'Whole milk');
   await app.openTab('Settings');
 
   const downloadPromise = page.waitForEvent('download');

@@ -5,6 +5,11 @@ export function getEntryRow(page, labelStart) {
   return page.getByRole('button', { name: new RegExp(`^${labelStart},`) });
 }
 
+/** Finds every entry of the Log by the time in its label. */
+export function getEntryRows(page) {
+  return page.getByRole('button', { name: /, \d+:\d\d\s[AP]M/ });
+}
+
 export function getSeverityButton(page, severity) {
   return page
     .getByRole('radiogroup', { name: 'Breakout severity' })
@@ -14,6 +19,12 @@ export function getSeverityButton(page, severity) {
 
 export function getRecentProduct(page, name) {
   return page.getByRole('checkbox', { name: new RegExp(`^${name},`) });
+}
+
+export async function logProduct(app, name) {
+  await app.openProduct(name);
+  await app.pressButton('Log it');
+  await app.pressButton('Back');
 }
 
 export async function openLog(app, ...scenarioNames) {
