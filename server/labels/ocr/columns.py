@@ -2,7 +2,13 @@
 
 import numpy as np
 
-from labels.ocr.geometry import END_MARGIN_IN_HEIGHTS, TextLine, measure_luminance, select_nearby
+from labels.ocr.geometry import (
+    END_MARGIN_IN_HEIGHTS,
+    Coordinates,
+    TextLine,
+    measure_luminance,
+    select_nearby,
+)
 from labels.ocr.inference import Pixels
 from labels.ocr.ink import MIN_ROW_DISTANCE, find_blank_ranges
 
@@ -28,14 +34,15 @@ def split_at_gutters(
 
 
 def split_line(image: Pixels, line: TextLine, fragments: list[TextLine]) -> list[TextLine]:
-    for edge in find_column_edges(line, fragments):
-        if gutter := find_gutter(image, line, edge):
+    edges = find_column_edges(line, fragments)
+    if not edges:
+        return [line]
+    for gap_left, gap_right in find_wide_gaps(image, line):
+        if any(abs(gap_right - edge) < line.height for edge in edges):
             # Rectification adds a margin to each end, which must not reach the other column.
-            inset = max(END_MARGIN_IN_HEIGHTS * line.height - (gutter[1] - gutter[0]) / 2, 0)
-            left, right = (
-                line.cut(line.left, gutter[0] - inset),
-                line.cut(gutter[1] + inset, line.right),
-            )
+            inset = max(END_MARGIN_IN_HEIGHTS * line.height - (gap_right - gap_left) / 2, 0)
+            left = line.cut(line.left, gap_left - inset)
+            right = line.cut(gap_right + inset, line.right)
             if not is_glare(image, left, right):
                 return [left, right]
     return [line]
@@ -45,16 +52,11 @@ def find_column_edges(line: TextLine, fragments: list[TextLine]) -> list[float]:
     """Returns each x inside `line` at which more of the nearby rows start than run across."""
     margin = MIN_PART_WIDTH * line.height
     tolerance = MAX_EDGE_OFFSET * line.height
-    nearby = [
-        other
-        for other in fragments
-        if abs(other.ys[0] - line.get_y(other.left)) < MAX_ROW_DISTANCE * line.height
-    ]
-    other_rows = [
-        other
-        for other in nearby
-        if abs(other.ys[0] - line.get_y(other.left)) > MIN_ROW_DISTANCE * line.height
-    ]
+    row_distances = {
+        other: abs(other.ys[0] - line.get_y(other.left)) / line.height for other in fragments
+    }
+    nearby = [other for other in fragments if row_distances[other] < MAX_ROW_DISTANCE]
+    other_rows = [other for other in nearby if row_distances[other] > MIN_ROW_DISTANCE]
     edges = []
     for x in (
         other.left for other in nearby if line.left + margin < other.left < line.right - margin
@@ -66,8 +68,8 @@ def find_column_edges(line: TextLine, fragments: list[TextLine]) -> list[float]:
     return edges
 
 
-def find_gutter(image: Pixels, line: TextLine, edge: float) -> tuple[float, float] | None:
-    """Returns the x range of a blank stretch that ends near `edge` and is wider than a space."""
+def find_wide_gaps(image: Pixels, line: TextLine) -> Coordinates:
+    """Returns one row of (left, right) for each inner blank stretch that is wider than a space."""
     blanks = find_blank_ranges(image, line)
     blanks = blanks[
         (blanks[:, 0] > line.left + line.height) & (blanks[:, 1] < line.right - line.height)
@@ -77,10 +79,7 @@ def find_gutter(image: Pixels, line: TextLine, edge: float) -> tuple[float, floa
     min_width = MIN_GUTTER_WIDTH * line.height
     if len(space_widths) > 2:
         min_width = max(min_width, MIN_GUTTER_TO_SPACE_RATIO * float(np.median(space_widths)))
-    for left, right in blanks[widths >= min_width]:
-        if abs(right - edge) < line.height:
-            return float(left), float(right)
-    return None
+    return blanks[widths >= min_width]
 
 
 def is_glare(image: Pixels, line: TextLine, fragment: TextLine) -> bool:

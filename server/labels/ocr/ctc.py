@@ -23,8 +23,9 @@ class Recognition:
 
 
 class CtcDecoder:
-    def __init__(self, model_characters: list[str]) -> None:
-        self._characters = ["", *model_characters, " "]
+    def __init__(self, characters: list[str]) -> None:
+        """`characters` has one item per class; the item of the CTC blank is empty."""
+        self._characters = characters
         self._weights = np.array(
             [SEPARATOR_WEIGHTS.get(character, 1) for character in self._characters], np.float32
         )

@@ -65,7 +65,7 @@ def detect_fragments(models: OcrModels, image: Pixels) -> list[list[TextLine]]:
         groups.append(
             [line for component in aligned + compact for line in trace_lines(component, angle)]
         )
-    return groups
+    return [group for group in groups if group]
 
 
 def detect_components(

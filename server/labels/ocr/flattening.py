@@ -49,7 +49,7 @@ def flatten_text(image: Pixels, fragments: list[TextLine]) -> Pixels | None:
         for grid in rotate_points(xs, ys, lines[0].angle)
     )
     return np.asarray(
-        cv2.remap(image, map_x, map_y, cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE), np.uint8
+        cv2.remap(image, map_x, map_y, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE), np.uint8
     )
 
 

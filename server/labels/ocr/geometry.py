@@ -108,9 +108,13 @@ def rectify_line(image: Pixels, line: TextLine, horizontal_scale: float = 1.0) -
     oversampling = min(math.ceil(line.height / RECOGNITION_HEIGHT), 3)
     xs = np.linspace(extended.left, extended.right, crop_width * oversampling)
     offsets = np.linspace(-line.height / 2, line.height / 2, RECOGNITION_HEIGHT * oversampling)
-    ys = np.interp(xs, extended.xs, extended.ys) + offsets[:, np.newaxis]
-    map_x, map_y = (values.astype(np.float32) for values in rotate_points(xs, ys, line.angle))
-    crop = cv2.remap(image, map_x, map_y, cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE)
+    centre_curve = rotate_points(xs, np.interp(xs, extended.xs, extended.ys), line.angle)
+    column = rotate_points(np.zeros_like(offsets), offsets, line.angle)
+    map_x, map_y = (
+        np.add.outer(column_offsets, centres, dtype=np.float32)
+        for column_offsets, centres in zip(column, centre_curve, strict=True)
+    )
+    crop = cv2.remap(image, map_x, map_y, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE)
     return np.asarray(
         cv2.resize(crop, (crop_width, RECOGNITION_HEIGHT), interpolation=cv2.INTER_AREA), np.uint8
     )

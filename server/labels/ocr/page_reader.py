@@ -12,7 +12,6 @@ from labels.ocr.layout import build_layout, measure_pitch
 from labels.text.evidence import WordEvidence
 from labels.text.passages import PrintedLine
 
-ORIENTATION_SAMPLE_COUNT = 3
 MIN_CONFIDENT_READING = 0.9
 MIN_LEGIBLE_CONFIDENCE = 0.5
 RETRY_CONFIDENCE = 0.97
@@ -31,26 +30,6 @@ class PageReader:
         self.remaining_length = length_budget
         self.layout = build_layout(image, fragments)
         self.recognitions: dict[int, Recognition] = {}
-        if self._is_upside_down():
-            self.layout = build_layout(
-                image, [fragment.rotate_half_turn() for fragment in fragments]
-            )
-            self.recognitions = {}
-
-    def _is_upside_down(self) -> bool:
-        lines = self.layout.lines
-        indices = sorted(range(len(lines)), key=lambda index: -lines[index].aspect_ratio)
-        indices = indices[:ORIENTATION_SAMPLE_COUNT]
-        self.recognize(indices)
-        confidences = [recognition.confidence for recognition in self.recognitions.values()]
-        if max(confidences, default=1) >= MIN_CONFIDENT_READING:
-            return False
-        rotated = self._recognize_lines([lines[index].rotate_half_turn() for index in indices])
-        return sum(recognition.confidence for recognition in rotated) > sum(confidences)
-
-    def _recognize_lines(self, lines: list[TextLine]) -> list[Recognition]:
-        # A generator lets the first lines be recognized while the rest are rectified.
-        return self._models.recognize_lines(rectify_line(self._image, line) for line in lines)
 
     def _take_within_budget(self, indices: Iterable[int]) -> list[int]:
         taken = []
@@ -67,8 +46,9 @@ class PageReader:
         unread = self._take_within_budget(
             index for index in dict.fromkeys(indices) if index not in self.recognitions
         )
-        lines = [self.layout.lines[index] for index in unread]
-        self.recognitions.update(zip(unread, self._recognize_lines(lines), strict=True))
+        # A generator lets the first lines be recognized while the rest are rectified.
+        crops = (rectify_line(self._image, self.layout.lines[index]) for index in unread)
+        self.recognitions.update(zip(unread, self._models.recognize_lines(crops), strict=True))
         return unread
 
     def retry_uncertain(self, indices: Iterable[int]) -> bool:
