@@ -63,6 +63,16 @@ def test_continues_past_comma_misread_as_full_stop(extract_ingredients):
     assert extract_ingredients(text) == NAMES
 
 
+def test_continues_past_full_stop_before_additive_class(extract_ingredients):
+    text = "Ingredients: Sugar, Cocoa Mass, Cocoa Butter.\nEmulsifier: Soya Lecithin."
+    assert extract_ingredients(text)[-1] == "Emulsifier: Soya Lecithin"
+
+
+def test_continues_on_line_that_starts_with_dash_separator(extract_ingredients):
+    text = f"Ingredients: {' - '.join(NAMES)}\n- Mica - Zinc Oxide."
+    assert extract_ingredients(text) == [*NAMES, "Mica", "Zinc Oxide"]
+
+
 def test_keeps_allergen_note_inside_brackets(extract_ingredients):
     text = "Ingredients: Chocolate (contains milk), Salt."
     assert extract_ingredients(text) == ["Chocolate (contains milk)", "Salt"]
@@ -104,6 +114,7 @@ def test_continues_unfinished_list_in_next_column(extract_ingredients):
     "text",
     [
         "May contain peanuts,\nalmonds, sesame, milk, eggs, soy, wheat.",
+        "Meycortain peanuts, almonds, sesame, milk, eggs, soy, wheat.",
         "Free from: parabens, mineral oil, lanolin, alcohol, talc, parfum",
         "Nutrition per 100 g\nSugar 21 g\nSalt 0.6 g\nWater 3 g",
         "For allergens, see ingredients in bold.",

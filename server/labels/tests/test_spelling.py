@@ -37,6 +37,7 @@ def test_keeps_known_word_even_when_another_was_almost_as_likely(vocabulary):
         ("SÓDIUM CHLORIDE", "SODIUM CHLORIDE"),
         ("POLYSORBATE 6O", "POLYSORBATE 60"),
         ("Cl 7749O", "CI 77490"),
+        ("C77491", "CI 77491"),
         ("CETYLALCOHOL", "CETYL ALCOHOL"),
         ("Dimeth icone", "Dimethicone"),
         ("Hydro de", "Hydroxide"),

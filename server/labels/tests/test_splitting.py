@@ -85,7 +85,9 @@ def test_removes_footnote_marks(split_text):
     assert split_text("Aqua, Glycerin*, Parfum††") == ["Aqua", "Glycerin", "Parfum"]
 
 
-@pytest.mark.parametrize("code", [" [PR-0000919]", ". (F.I.L. B123456/1)", ". 824-1.01"])
+@pytest.mark.parametrize(
+    "code", [" [PR-0000919]", ". (F.I.L. B123456/1)", " (B12O456/1)", ". 824-1.01"]
+)
 def test_removes_formula_code_after_last_ingredient(split_text, code):
     assert split_text(f"Aqua, Parfum{code}") == ["Aqua", "Parfum"]
 

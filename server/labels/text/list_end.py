@@ -14,8 +14,10 @@ from labels.text.phrases import (
 )
 from labels.text.separators import (
     BULLETS,
+    DASH_PATTERN,
     find_full_stops,
     find_separators,
+    uses_dash_separators,
     uses_full_stop_separators,
 )
 from labels.text.vocabulary import Vocabulary
@@ -116,6 +118,9 @@ def continues_list(before: str, after: str, vocabulary: Vocabulary) -> bool:
         return True
     if any(map(vocabulary.is_known_name, (first_item, first_item.split("\n")[0]))):
         return True
+    additive_class, _, additive = first_item.partition(":")
+    if vocabulary.is_known_name(additive_class) and vocabulary.is_known_name(additive):
+        return True
     lookahead = after[:LOOKAHEAD_LENGTH].split(PARAGRAPH_BREAK)[0]
     if len(first_item) >= len(lookahead.rstrip()) or count_prose_words(lookahead):
         return False
@@ -131,6 +136,9 @@ def continues_list(before: str, after: str, vocabulary: Vocabulary) -> bool:
 
 def starts_other_text(before: str, after: str, is_open: bool, vocabulary: Vocabulary) -> bool:
     """Returns whether the line `after` a plain line break is clearly not part of the list."""
+    if uses_dash_separators(before):
+        # One line has too few dashes to show that they are separators.
+        after = DASH_PATTERN.sub(",", f" {after}").lstrip()
     next_line = after.splitlines()[0]
     lookahead = after[: len(next_line) + LOOKAHEAD_LENGTH]
     known_share = max(map(vocabulary.calculate_known_share, (next_line, lookahead)))

@@ -6,7 +6,8 @@ from labels.text.normalization import split_words
 
 # Each introduces names that are not ingredients.
 STATEMENTS = (
-    r"(?:may|can|might) (?:also )?contain",
+    # "May contain" tolerates misread letters, since its allergens would otherwise be scored.
+    r"(?:m\w?y|can|might) (?:also )?c\w{1,3}ta\w{0,2}n",
     r"(?:also |this product )?contains?\b(?!\W*(?:less|not? more|up to|under|one or|two|\d|<))",
     r"allerg(?:y|en|ie)|for allerg|any allerg|traces? (?:of|de|d'|event)|free (?:[ft]rom|of)",
     r"peut contenir|contient\b|puede contener|contiene\b|pode conter|contem\b|puo contenere",

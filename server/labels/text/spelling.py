@@ -24,7 +24,7 @@ MIN_SCORE_MARGIN = 1
 MIN_JOINED_BOUNDARY_LOG_ODDS = 1
 WRAPPED_WORD_PATTERN = re.compile(r"([^\W_]+)([-‐–.]?)[\n\f](?=([^\W_]+))")
 ADJACENT_WORDS_PATTERN = re.compile(r"([^\W\d_]+) (?=([^\W\d_]+))")
-COLOR_INDEX_PATTERN = re.compile(r"\bC\.?[Il1i]\.? ?([\dOo]{5})\b")
+COLOR_INDEX_PATTERN = re.compile(r"\bC\.?(?:[Il1i]\.? ?)?([\dOo]{5})\b")
 CASE_CHANGE_PATTERN = re.compile(r"(?<=[a-z]{3})(?=[A-HJ-Z][a-z]{3})")
 NUMBER_PATTERN = re.compile(r"\b(?:\d[\dO]*O[\dO]*|O(?=[.,]\d))\b")
 

@@ -22,7 +22,7 @@ FOOTNOTE_MARK_PATTERN = re.compile(r"[*†‡°^]+")
 LEADING_CONJUNCTION_PATTERN = re.compile(r"^(?:and|&|et)\s+", re.IGNORECASE)
 # A formula or batch code after the last ingredient, such as "[PR-0000919]".
 TRAILING_CODE_PATTERN = re.compile(
-    r"\s*[(\[<](?!C\.?[Il]|E ?\d|INS)[^()\[\]]{0,14}\d{5}[^()\[\]]{0,8}[)\]>]$"
+    r"\s*[(\[<](?!C\.?[Il]|E ?\d|INS)[^()\[\]]{0,14}\d[\dO]{4}[^()\[\]]{0,8}[)\]>]$"
 )
 
 
