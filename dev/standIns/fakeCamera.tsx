@@ -1,9 +1,4 @@
-import {
-  type ReactElement,
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-} from 'react';
+import { type ReactElement, useEffect, useImperativeHandle } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -11,13 +6,9 @@ import type { Camera, CameraPreviewProps } from '../../src/platform/camera';
 import type { Photo, PhotoLibrary } from '../../src/platform/photo';
 import type { DeviceConditionsStore } from './deviceConditions';
 
-const FRAME_INTERVAL_MS = 100;
-
 /** What is in front of the lens. */
 export interface CameraScene {
   imageUri?: string;
-  /** Detected in every frame. */
-  barcode?: string;
   takePhoto(): Promise<Photo>;
 }
 
@@ -58,8 +49,8 @@ export function createFakeCamera(conditions: DeviceConditionsStore): {
   }
 
   function FakePreview(props: CameraPreviewProps): ReactElement | null {
-    const { ref, isActive, onBarcodeDetected } = props;
-    const { imageUri, barcode } = useStore(camera.scene) ?? {};
+    const { ref, isActive } = props;
+    const imageUri = useStore(camera.scene)?.imageUri;
     useImperativeHandle(ref, () => ({
       takePhoto,
       focusAt(point) {
@@ -76,15 +67,6 @@ export function createFakeCamera(conditions: DeviceConditionsStore): {
         camera.session = null;
       };
     });
-
-    const emitFrame = useEffectEvent(onBarcodeDetected);
-    useEffect(() => {
-      if (!isActive || !barcode) {
-        return undefined;
-      }
-      const timer = setInterval(() => emitFrame(barcode), FRAME_INTERVAL_MS);
-      return () => clearInterval(timer);
-    }, [isActive, barcode]);
 
     return imageUri ? (
       <Image

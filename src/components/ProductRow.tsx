@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Product } from '../domain/products/product';
 import { getDisplayScore, scoreProduct } from '../domain/products/scoreProduct';
+import { appendIngredientPreview } from '../domain/products/unnamedLabel';
 import { IconTile } from './IconTile';
 import { ListRow, type ListRowProps } from './ListRow';
 import {
@@ -33,6 +34,7 @@ export function formatProductSubtitle(product: Product): string {
 
 export function ProductRow({
   product,
+  subtitle = formatProductSubtitle(product),
   ...rowProps
 }: ProductRowProps): ReactElement {
   const result = scoreProduct(product);
@@ -41,7 +43,7 @@ export function ProductRow({
   return (
     <ListRow
       title={product.name}
-      subtitle={formatProductSubtitle(product)}
+      subtitle={appendIngredientPreview(subtitle, product)}
       decoration={
         <IconTile icon={productCategoryAppearances[product.category].icon} />
       }

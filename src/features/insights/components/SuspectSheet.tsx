@@ -9,7 +9,6 @@ import { ThemedText } from '../../../components/ThemedText';
 import type { LocalDate } from '../../../domain/diary/localDate';
 import { formatCount } from '../../../domain/formatCount';
 import type { Product } from '../../../domain/products/product';
-import { appendIngredientPreview } from '../../../domain/products/unnamedLabel';
 import { describeSuspect } from '../../../domain/triggers/describeSuspect';
 import type { DiaryRange } from '../../../domain/triggers/diaryRange';
 import type { Suspect } from '../../../domain/triggers/findSuspects';
@@ -47,10 +46,7 @@ export function SuspectSheet({
       <ProductRow
         key={productId}
         product={product}
-        subtitle={appendIngredientPreview(
-          `Logged on ${formatCount(dayCount, 'day')}`,
-          product,
-        )}
+        subtitle={`Logged on ${formatCount(dayCount, 'day')}`}
         onPress={() => onOpenProduct(product)}
       />
     ) : (

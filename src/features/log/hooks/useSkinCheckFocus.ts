@@ -1,6 +1,7 @@
 import { type RefObject, useEffect, useRef } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { TabScreenProps } from '../../../navigation/routes';
 
 // Lets the requested day's entries lay out before the offset is read.
@@ -20,17 +21,21 @@ export function useSkinCheckFocus({
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const offsetRef = useRef(0);
   const focus = route.params?.focus;
+  const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
     if (focus !== 'skinCheck') {
       return undefined;
     }
     const timer = setTimeout(() => {
-      scrollRef.current?.scrollTo({ y: offsetRef.current });
+      scrollRef.current?.scrollTo({
+        y: offsetRef.current,
+        animated: !isMotionReduced,
+      });
       navigation.setParams({ focus: undefined });
     }, SCROLL_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [focus, navigation]);
+  }, [focus, isMotionReduced, navigation]);
 
   return {
     scrollRef,

@@ -1,9 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { ActionButton } from '../../../components/ActionButton';
-import {
-  formatProductSubtitle,
-  ProductRow,
-} from '../../../components/ProductRow';
+import { ProductRow } from '../../../components/ProductRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SheetPanel } from '../../../components/SheetPanel';
 import { ThemedText } from '../../../components/ThemedText';
@@ -11,7 +8,6 @@ import {
   getDisplayScore,
   scoreProduct,
 } from '../../../domain/products/scoreProduct';
-import { appendIngredientPreview } from '../../../domain/products/unnamedLabel';
 import { useOpenProduct } from '../../../hooks/useOpenProduct';
 import { useServices } from '../../../hooks/useServices';
 import type { RootScreenProps } from '../../../navigation/routes';
@@ -49,10 +45,6 @@ export function EditLogEntryScreen({
         <RowGroup>
           <ProductRow
             product={product}
-            subtitle={appendIngredientPreview(
-              formatProductSubtitle(product),
-              product,
-            )}
             onPress={() =>
               openProduct(product, { logDate: date, action: 'replace' })
             }

@@ -1,15 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { NoticeBanner } from '../../../components/NoticeBanner';
-import { showToast } from '../../../components/ToastHost';
-import { useServices } from '../../../hooks/useServices';
-import { saveEntitlement } from '../../../services/entitlementSync';
+import { useRestorePurchases } from '../../../hooks/useRestorePurchases';
 import { spacing } from '../../../theme/dimensions';
-import { STORE_UNAVAILABLE_MESSAGE } from '../billingMessages';
 
 interface RestoreNoticeProps {
   message: string;
@@ -40,37 +36,21 @@ export function PaywallLinks({
   onNoticeLayout,
 }: PaywallLinksProps): ReactElement {
   const navigation = useNavigation();
-  const { platform, stores } = useServices();
-  const restoration = useMutation({
-    mutationFn: () => platform.billing.restore(),
-    onSuccess(entitlement) {
-      if (entitlement.active) {
-        saveEntitlement(stores.subscription, entitlement);
-        showToast('Your subscription is restored.');
-      }
-    },
-  });
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const { restorePurchases, isRestoring } =
+    useRestorePurchases(setFailureMessage);
   return (
     <>
-      {restoration.isError && (
-        <RestoreNotice
-          message={STORE_UNAVAILABLE_MESSAGE}
-          onLayout={onNoticeLayout}
-        />
-      )}
-      {restoration.data?.active === false && (
-        <RestoreNotice
-          message="No purchase to restore for this store account."
-          onLayout={onNoticeLayout}
-        />
+      {failureMessage && !isRestoring && (
+        <RestoreNotice message={failureMessage} onLayout={onNoticeLayout} />
       )}
       <View style={styles.links}>
         <ActionButton
           label="Restore purchases"
           variant="plain"
           isCompact
-          isLoading={restoration.isPending}
-          onPress={() => restoration.mutate()}
+          isLoading={isRestoring}
+          onPress={restorePurchases}
         />
         <ActionButton
           label="Privacy"

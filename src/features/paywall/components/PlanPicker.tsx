@@ -17,7 +17,7 @@ import {
 import { useServices } from '../../../hooks/useServices';
 import { saveEntitlement } from '../../../services/entitlementSync';
 import { sizes, spacing } from '../../../theme/dimensions';
-import { formatPurchaseError } from '../billingMessages';
+import { formatPurchaseError } from '../../../services/billingMessages';
 import { formatPlanTerms } from '../formatPlan';
 import { PlanOption } from './PlanOption';
 

@@ -5,6 +5,7 @@ import {
   StyleSheet,
 } from 'react-native';
 import Animated, {
+  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withSequence,
@@ -41,6 +42,8 @@ export function FocusArea({
     });
     opacity.set(
       withSequence(
+        // A fade has no motion, and skipping it would hide the ring.
+        ReduceMotion.Never,
         withTiming(1, { duration: 0 }),
         withTiming(0, { duration: RING_DURATION_MS }),
       ),

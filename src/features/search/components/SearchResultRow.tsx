@@ -1,12 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
 import { Text } from 'react-native';
-import {
-  formatProductSubtitle,
-  ProductRow,
-} from '../../../components/ProductRow';
+import { ProductRow } from '../../../components/ProductRow';
 import { ThemedText } from '../../../components/ThemedText';
 import type { Product } from '../../../domain/products/product';
-import { appendIngredientPreview } from '../../../domain/products/unnamedLabel';
 import { highlightMatches } from '../../../domain/search/highlightMatches';
 import { useRecord } from '../../../hooks/useRecord';
 import { useServices } from '../../../hooks/useServices';
@@ -36,10 +32,6 @@ export function SearchResultRow({
   return (
     <ProductRow
       product={currentProduct}
-      subtitle={appendIngredientPreview(
-        formatProductSubtitle(currentProduct),
-        currentProduct,
-      )}
       onPress={() => onOpen(currentProduct)}
       titleContent={
         <ThemedText numberOfLines={3}>

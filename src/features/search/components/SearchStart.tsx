@@ -6,17 +6,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ActionRow } from '../../../components/ActionRow';
 import { ChoiceChip } from '../../../components/ChoiceChip';
-import {
-  formatProductSubtitle,
-  ProductRow,
-} from '../../../components/ProductRow';
+import { ProductRow } from '../../../components/ProductRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { useBottomInset } from '../../../components/tabBarGeometry';
 import { ThemedText } from '../../../components/ThemedText';
 import type { Product } from '../../../domain/products/product';
-import { appendIngredientPreview } from '../../../domain/products/unnamedLabel';
 import {
   type CategoryFilter,
   matchesCategoryFilter,
@@ -82,10 +78,6 @@ export function SearchStart({
               <ProductRow
                 key={product.id}
                 product={product}
-                subtitle={appendIngredientPreview(
-                  formatProductSubtitle(product),
-                  product,
-                )}
                 onPress={() => onOpen(product)}
               />
             ))}

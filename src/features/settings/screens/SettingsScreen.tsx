@@ -10,6 +10,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { ThemedText } from '../../../components/ThemedText';
+import { showToast } from '../../../components/ToastHost';
 import { useRestorePurchases } from '../../../hooks/useRestorePurchases';
 import { useServices } from '../../../hooks/useServices';
 import type { TabScreenProps } from '../../../navigation/routes';
@@ -22,7 +23,7 @@ export function SettingsScreen({
   navigation,
 }: TabScreenProps<'Settings'>): ReactElement {
   const { appVersion } = useServices().platform;
-  const { restorePurchases, isRestoring } = useRestorePurchases();
+  const { restorePurchases, isRestoring } = useRestorePurchases(showToast);
   const { exportDiary, isExporting } = useExportDiary();
   const deleteAllData = useDeleteAllData();
   return (

@@ -1,4 +1,4 @@
-import { BillingError } from '../../platform/billing';
+import { BillingError } from '../platform/billing';
 
 export const STORE_UNAVAILABLE_MESSAGE =
   'The store isn’t available right now. Please try again.';
