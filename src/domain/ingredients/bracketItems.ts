@@ -3,9 +3,10 @@ import { splitItems } from './splitItems';
 /** A whole bracket that gives an origin or a denial instead of sub-ingredients. */
 const BRACKET_NOTE =
   /^(?:derived|sourced|from|no|not|without|sans|issue?s? d[eu]|aus)\b/i;
-/** One item of a bracket that gives a purpose, an origin or only a number. */
+/** One item of a bracket that gives a purpose or an origin. */
 const ITEM_NOTE =
-  /^(?:for|to|as|an?(?! (?:blend|mix))|source)\b|\b(?:derived|derivative|based|source|origin)$|^[^a-z\u00c0-\uffff]*$/i;
+  /^(?:for|to|as|an?(?! (?:blend|mix))|source)\b|\b(?:derived|derivative|based|source|origin)$/i;
+const LETTER = /[A-Za-z\u00c0-\uffff]/;
 /** UK and EU labels name the allergen after a dairy ingredient: "butter (milk)". */
 const ALLERGEN_NOTE = /^(?:cow'?s'? )?(?:milk|lait|leche|milch)$/i;
 const ORIGIN_PREFIX = /^(?:derived |made |sourced )?from /i;
@@ -28,7 +29,7 @@ export function splitBracketItems(
       (isHeadRecognized && ALLERGEN_NOTE.test(innerText));
     return splitItems(innerText.replace(ORIGIN_PREFIX, '')).map(text => ({
       text,
-      isNote: isBracketNote || ITEM_NOTE.test(text),
+      isNote: isBracketNote || ITEM_NOTE.test(text) || !LETTER.test(text),
     }));
   });
 }

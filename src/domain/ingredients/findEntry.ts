@@ -48,16 +48,32 @@ export function findLongestName(
   return longest;
 }
 
+function findListedEntryByWords(
+  words: readonly string[],
+  vocabulary: Vocabulary,
+): DictionaryEntry | undefined {
+  return (
+    lookUpWords(words, vocabulary) ??
+    lookUpWords(removePhrases(vocabulary.qualifiers, words), vocabulary)
+  );
+}
+
 /** Finds the entry that lists this name, with or without its qualifiers. */
 export function findListedEntry(
   name: string,
   vocabulary: Vocabulary,
 ): DictionaryEntry | undefined {
-  const words = splitNameWords(name);
-  return (
-    lookUpWords(words, vocabulary) ??
-    lookUpWords(removePhrases(vocabulary.qualifiers, words), vocabulary)
-  );
+  return findListedEntryByWords(splitNameWords(name), vocabulary);
+}
+
+/** Like findListedEntry for two joined texts, whose words are usually cached. */
+export function findJoinedEntry(
+  firstText: string,
+  secondText: string,
+  vocabulary: Vocabulary,
+): DictionaryEntry | undefined {
+  const words = splitNameWords(firstText).concat(splitNameWords(secondText));
+  return findListedEntryByWords(words, vocabulary);
 }
 
 /**

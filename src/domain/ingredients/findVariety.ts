@@ -1,6 +1,6 @@
 import type { Vocabulary } from './dictionary';
 import type { DictionaryEntry } from './dictionaryTypes';
-import { findEntry, findListedEntry } from './findEntry';
+import { findEntry, findJoinedEntry, findListedEntry } from './findEntry';
 
 /** Entries that borrow the name of a flagged ingredient: oat milk is not milk. */
 const SUBSTITUTE_KEYS = [
@@ -14,17 +14,35 @@ const SUBSTITUTE_KEYS = [
   'sugar-alcohol',
 ];
 
+/** The names that a substitute can borrow. */
+const SUBSTITUTED_NAME = /(?:milk|cream|cheese|yog\w+|syrup|oil|butter)s?$/i;
+
 /** Finds the substitute for a flagged `baseName`: "cheese" made of "cashews". */
 export function findSubstitute(
   baseName: string,
   modifier: string,
   vocabulary: Vocabulary,
 ): DictionaryEntry | undefined {
-  if (!findListedEntry(baseName, vocabulary)?.flag) {
+  if (
+    !SUBSTITUTED_NAME.test(baseName) ||
+    !findListedEntry(baseName, vocabulary)?.flag
+  ) {
     return undefined;
   }
   const entry = findEntry(`${modifier} ${baseName}`, vocabulary);
   return entry && SUBSTITUTE_KEYS.includes(entry.key) ? entry : undefined;
+}
+
+/** The modifier replaces the first words of a class: "vegetable oil" of "coconut". */
+function findClassMember(
+  baseName: string,
+  modifier: string,
+  vocabulary: Vocabulary,
+): DictionaryEntry | undefined {
+  const spaceIndex = baseName.lastIndexOf(' ');
+  return spaceIndex > 0 && findListedEntry(baseName, vocabulary)?.isGeneric
+    ? findJoinedEntry(modifier, baseName.slice(spaceIndex + 1), vocabulary)
+    : undefined;
 }
 
 /**
@@ -37,13 +55,9 @@ export function findVariety(
   modifier: string,
   vocabulary: Vocabulary,
 ): DictionaryEntry | undefined {
-  const baseEntry = findListedEntry(baseName, vocabulary);
-  const lastWord = baseName.slice(baseName.lastIndexOf(' ') + 1);
   return (
-    findListedEntry(`${modifier} ${baseName}`, vocabulary) ??
-    (baseEntry?.isGeneric && lastWord !== baseName
-      ? findListedEntry(`${modifier} ${lastWord}`, vocabulary)
-      : undefined) ??
+    findJoinedEntry(modifier, baseName, vocabulary) ??
+    findClassMember(baseName, modifier, vocabulary) ??
     findSubstitute(baseName, modifier, vocabulary)
   );
 }

@@ -8,20 +8,16 @@ const INGREDIENTS = joinAlternatives([
 ]);
 const TITLE = `${INGREDIENTS}(?: ?/ ?${INGREDIENTS}){0,3}`;
 const DRUG_SECTION = '(?:(?:in|non-? ?)?(?:active|medicinal)|other)';
+const BEFORE_WATER = '(?= (?:aqua|water)\\b)';
 
 export const HEADING = createPhraseSearch([
   `${DRUG_SECTION} ingredients?(?: ?\\((?:s|in each[^()]{1,20})\\))?(?: purposes?)? ?:?`,
-  '(?:in)?actives? ?:',
-  'inactives?(?= (?:aqua|water)\\b)',
-  `(?:full |list of )?${TITLE}(?: list)?(?: ?\\([a-z]{1,4}\\))? ?:`,
-  `${TITLE}(?= (?:aqua|water)\\b)`,
+  `(?:in)?actives? ?:|inactives?${BEFORE_WATER}`,
+  `(?:full |list of )?${TITLE}(?:(?: list)?(?: ?\\([a-z]{1,4}\\))? ?:|${BEFORE_WATER})`,
   // Two languages, unless they belong to a footnote on organic ingredients.
-  `${INGREDIENTS} ?/ ?${INGREDIENTS}(?= (?!bio|certifi|issu|d.origine)[a-z])`,
+  'ingr[eé]dients ?/ ?ingr[eé]diente?s(?= (?!bio|certifi|issu|d.origine)[a-z])',
   'composition ?:',
 ]);
-
-/** A cheap test that every text with a HEADING passes. */
-export const HEADING_PREFILTER = /:|dient|inactive|zutaten|inhalts|inci/i;
 
 /** A heading that needs no colon, because it opens the text or fills a line. */
 export const BARE_HEADING = new RegExp(
@@ -33,6 +29,10 @@ export const BARE_HEADING = new RegExp(
   ].join('|'),
   'gi',
 );
+
+/** A cheap test that every text with a HEADING or BARE_HEADING passes. */
+export const HEADING_PREFILTER =
+  /dient|inactive|actives?\s?:|zutaten|inhalts|\binci|composition|^contains|^made/i;
 
 const CONTAINS = '(?:(?:may )?contain(?:s|ing)?:? )';
 const AMOUNT = '(?:[\\d.,/]{1,5}|one|two) ?(?:%|percent)';

@@ -61,6 +61,7 @@ describe('food look-alikes', () => {
     'DHA',
     'iodised salt',
     'kelp',
+    'sucrose fatty acid esters',
     'agave inulin',
     'cyanocobalamin',
   ]);
@@ -89,6 +90,7 @@ describe('food triggers', () => {
     ['micronised DHEA 25 mg', 'dhea'],
     ['honey roasted peanuts', 'honey'],
     ['1/2 cup of milk', 'milk'],
+    ['pasteurised part-skim milk cheese cultures', 'skim-milk'],
     ['milk and cream', 'milk', 'cream'],
     ['whey to improve browning', 'whey'],
   ]);

@@ -1,7 +1,7 @@
 import { type BracketItem, splitBracketItems } from './bracketItems';
 import { balanceBrackets, hasBrackets, separateBrackets } from './brackets';
 import type { Vocabulary } from './dictionary';
-import { findEntry, findListedEntry } from './findEntry';
+import { findEntry, findJoinedEntry } from './findEntry';
 import { findSubstitute, findVariety } from './findVariety';
 import { LEADING_CONNECTIVE } from './labelPhrases';
 import { matchName } from './matchName';
@@ -63,7 +63,7 @@ function matchVariety(
     findVariety(headName, part, vocabulary) ??
     (matchIngredient(part, vocabulary).isRecognized
       ? undefined
-      : findListedEntry(`${headName} ${part}`, vocabulary));
+      : findJoinedEntry(headName, part, vocabulary));
   return entry && createResult([entry], `${headName} (${part})`);
 }
 
@@ -113,7 +113,7 @@ function matchInterruptedName(
     findEntry(`${before} ${after}`, vocabulary) ??
     (hasFlaggedMatch(head)
       ? undefined
-      : findListedEntry(`${commonName} ${after}`, vocabulary));
+      : findJoinedEntry(commonName, after, vocabulary));
   return entry && createResult([entry], `${before} (${commonName}) ${after}`);
 }
 

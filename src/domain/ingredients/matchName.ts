@@ -1,7 +1,7 @@
 import type { Vocabulary } from './dictionary';
 import {
   findEntryByWords,
-  findListedEntry,
+  findJoinedEntry,
   findLongestName,
   lookUpPattern,
   MAX_NAME_WORD_COUNT,
@@ -64,7 +64,7 @@ function matchCoordinatedNames(texts: string[], vocabulary: Vocabulary) {
         index < names.length - 1 &&
         ownResult.matches.every(({ entry }) => entry.isGeneric && !entry.flag);
       const sharedEntry = isIncomplete
-        ? findListedEntry(`${name} ${sharedWord}`, vocabulary)
+        ? findJoinedEntry(name, sharedWord, vocabulary)
         : undefined;
       return sharedEntry ? createResult([sharedEntry], name) : ownResult;
     }),

@@ -28,10 +28,10 @@ function countOpenBrackets(text: string): number {
 
 /** Splits balanced text at its ingredient headings, dropping any preamble. */
 export function splitSections(labelText: string): string[] {
-  const text = labelText.replace(BARE_HEADING, '\nIngredients:');
-  if (!HEADING_PREFILTER.test(text)) {
-    return [text];
+  if (!HEADING_PREFILTER.test(labelText)) {
+    return [labelText];
   }
+  const text = labelText.replace(BARE_HEADING, '\nIngredients:');
   const sections: string[] = [];
   let section = '';
   let startIndex = 0;

@@ -1,72 +1,87 @@
 import { getVocabulary } from '../ingredients/dictionary';
-import type { DictionaryEntry } from '../ingredients/dictionaryTypes';
 import { matchIngredient } from '../ingredients/matchIngredient';
-import type { MatchResult } from '../ingredients/matchResult';
 import { createIngredientFlag } from './createIngredientFlag';
 import type {
   AnalyzedIngredient,
   Flag,
   HelpfulIngredient,
-  ProductCategory,
   ScoreInput,
 } from './types';
 
-function getDeductionKey({ key, countsAs }: DictionaryEntry): string {
-  return countsAs ?? key;
+interface IngredientAnalysis {
+  rows: AnalyzedIngredient[];
+  /** In label order. */
+  flags: Flag[];
+  helpful: HelpfulIngredient[];
+}
+
+interface RowFlag {
+  row: AnalyzedIngredient;
+  /** Flags with the same key share one deduction. */
+  deductionKey: string;
+  flag: Flag;
 }
 
 /**
  * Returns one flag per deduction key: the one with the most points, and the
- * earliest of equals. Adding a row at the end can thus never raise a score.
+ * earliest of equals. Appending a row can thus never raise a score.
  */
-function selectFlags(
-  results: readonly MatchResult[],
-  category: ProductCategory,
-): Map<string, Flag> {
+function selectFlags(rowFlags: readonly RowFlag[]): Map<string, Flag> {
   const flagsByDeductionKey = new Map<string, Flag>();
-  results.forEach(({ matches }, index) => {
-    for (const match of matches) {
-      const flag = createIngredientFlag(match, index + 1, category);
-      if (!flag) {
-        continue;
-      }
-      const deductionKey = getDeductionKey(match.entry);
-      if (flag.points > (flagsByDeductionKey.get(deductionKey)?.points ?? 0)) {
-        flagsByDeductionKey.set(deductionKey, flag);
-      }
+  for (const { deductionKey, flag } of rowFlags) {
+    if (flag.points > (flagsByDeductionKey.get(deductionKey)?.points ?? 0)) {
+      flagsByDeductionKey.set(deductionKey, flag);
     }
-  });
+  }
   return flagsByDeductionKey;
 }
 
-export function analyzeIngredients({ category, ingredients }: ScoreInput) {
+/** Adds each deducted flag to its row, and its entry to the rows that share it. */
+function assignFlags(rowFlags: readonly RowFlag[]): Flag[] {
+  const flagsByDeductionKey = selectFlags(rowFlags);
+  const deductedFlags: Flag[] = [];
+  for (const { row, deductionKey, flag } of rowFlags) {
+    const deductedFlag = flagsByDeductionKey.get(deductionKey) ?? flag;
+    const { key, ingredient } = deductedFlag;
+    if (deductedFlag === flag) {
+      row.flags.push(flag);
+      deductedFlags.push(flag);
+    } else if (row.matches.every(match => match.key !== key)) {
+      row.matches.push({ key, name: ingredient });
+    }
+  }
+  return deductedFlags;
+}
+
+export function analyzeIngredients({
+  category,
+  ingredients,
+}: ScoreInput): IngredientAnalysis {
   const vocabulary = getVocabulary(category);
-  const results = ingredients.map(text => matchIngredient(text, vocabulary));
-  const flagsByDeductionKey = selectFlags(results, category);
+  const rowFlags: RowFlag[] = [];
   const helpful: HelpfulIngredient[] = [];
 
-  const rows = results.map(({ matches, isRecognized }, index) => {
+  const rows = ingredients.map((text, index) => {
+    const { matches, isRecognized } = matchIngredient(text, vocabulary);
     const row: AnalyzedIngredient = {
-      text: ingredients[index] ?? '',
+      text,
       position: index + 1,
       isRecognized,
       matches: [],
       flags: [],
     };
-    for (const { entry, labelName } of matches) {
-      const { key, name, benefit } = entry;
+    matches.forEach(match => {
+      const { key, name, benefit, countsAs = key } = match.entry;
       row.matches.push({ key, name });
+      const flag = createIngredientFlag(match, row.position, category);
+      if (flag) {
+        rowFlags.push({ row, deductionKey: countsAs, flag });
+      }
       if (benefit && helpful.every(item => item.key !== key)) {
-        helpful.push({ key, name, labelName, benefit });
+        helpful.push({ key, name, labelName: match.labelName, benefit });
       }
-      const flag = flagsByDeductionKey.get(getDeductionKey(entry));
-      if (flag?.key === key && flag.position === row.position) {
-        row.flags.push(flag);
-      } else if (flag && matches.every(match => match.entry.key !== flag.key)) {
-        row.matches.push({ key: flag.key, name: flag.ingredient });
-      }
-    }
+    });
     return row;
   });
-  return { rows, flags: [...flagsByDeductionKey.values()], helpful };
+  return { rows, flags: assignFlags(rowFlags), helpful };
 }

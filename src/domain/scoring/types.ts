@@ -60,8 +60,8 @@ export interface AnalyzedIngredient {
   position: number;
   isRecognized: boolean;
   /**
-   * Dictionary entries of the row and of its sub-ingredients. An entry that
-   * shares the deduction of another row's entry is followed by that entry.
+   * Dictionary entries of the row and of its sub-ingredients. They are followed
+   * by any entry of another row whose deduction they share.
    */
   matches: { key: string; name: string }[];
   /** Flags deducted at this row. */
