@@ -4,7 +4,6 @@ from collections import Counter, defaultdict
 from typing import NamedTuple
 
 from catalogue.search.matching import ProductMatch
-from catalogue.search.text import remove_filler
 
 MAX_PRODUCTS_PER_NAME = 3
 
@@ -60,8 +59,8 @@ def demote_repeated_names(matches: list[ProductMatch]) -> list[ProductMatch]:
 
 def create_product_key(match: ProductMatch) -> ProductKey:
     return ProductKey(
-        name=" ".join(remove_filler(match.name_words) or match.name_words),
-        brand="".join(remove_filler(match.brand_words)),
+        name=" ".join(match.core_name_words or match.name_words),
+        brand="".join(match.core_brand_words),
         category=match.candidate.category,
     )
 

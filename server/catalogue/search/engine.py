@@ -9,7 +9,7 @@ from catalogue.lookups import AnyOf
 from catalogue.models import Product
 from catalogue.search.correction import search_with_correction
 from catalogue.search.duplicates import demote_repeated_names, remove_copies
-from catalogue.search.fallbacks import FALLBACK_SEARCHES
+from catalogue.search.fallbacks import search_meal_items, search_with_fallbacks
 from catalogue.search.portions import is_portion_in_name, remove_portion
 from catalogue.search.retrieval import SearchResult, split_query
 from catalogue.search.transaction import open_search_transaction
@@ -50,13 +50,19 @@ def search_products(query: str, category: str | None = None, offset: int = 0) ->
 
 def search_by_name(query: str, category: str | None) -> SearchResult:
     """Searches for `query` as typed, then without its portion, then with each fallback."""
-    result = search_with_correction(split_query(query), category)
+    words = split_query(query)
+    result = search_with_correction(words, category)
     portion_word_count, remaining_query = remove_portion(query)
     if portion_word_count:
-        remaining_result = search_with_correction(split_query(remaining_query), category)
+        remaining_words = split_query(remaining_query)
+        remaining_result = search_with_correction(remaining_words, category)
         if not is_portion_in_name(portion_word_count, result, remaining_result):
-            result = remaining_result
-    for search in FALLBACK_SEARCHES:
-        if not result.matches:
-            result = search(remaining_query, category)
+            words, result = remaining_words, remaining_result
+
+    if not result.matches:
+        return search_with_fallbacks(remaining_query, category)
+    if result.words != words:
+        # A meal replaces a correction: "burger and fries" is no typo for "fried burger".
+        meal_result = search_meal_items(remaining_query, category)
+        return meal_result if meal_result.matches else result
     return result

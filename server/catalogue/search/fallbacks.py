@@ -24,6 +24,14 @@ MEAL_SEPARATOR_PATTERN = re.compile(r"[,&+]|\b(?:and|n|on|with)\b")
 MAX_MEAL_ITEM_COUNT = 4
 
 
+def search_with_fallbacks(query: str, category: str | None) -> SearchResult:
+    for search in (search_simplified_query, search_without_brand, search_meal_items):
+        result = search(query, category)
+        if result.matches:
+            return result
+    return NO_RESULT
+
+
 def search_simplified_query(query: str, category: str | None) -> SearchResult:
     """Turns "homemade lasagne" into "lasagne", and "cerave face wash" into "cerave cleanser"."""
     words = simplify_query(query)
@@ -73,7 +81,3 @@ def search_meal_items(query: str, category: str | None) -> SearchResult:
     alternating_matches = filter(None, chain.from_iterable(zip_longest(*match_lists)))
     unique_matches = {match.candidate.id: match for match in alternating_matches}
     return SearchResult(list(chain.from_iterable(items)), list(unique_matches.values()))
-
-
-# In the order of use. The first one that finds a match ends the search.
-FALLBACK_SEARCHES = (search_simplified_query, search_without_brand, search_meal_items)

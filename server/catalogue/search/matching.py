@@ -7,11 +7,12 @@ from typing import NamedTuple
 from catalogue.models import DataSource
 from catalogue.search.candidates import Candidate
 from catalogue.search.query import Term
-from catalogue.search.text import create_name_key, find_elided_words, split_words
+from catalogue.search.text import create_name_key, find_elided_words, remove_filler, split_words
 
 EXACT_QUALITY = 1.0
 EQUIVALENT_QUALITY = 0.97
 SYNONYM_QUALITY = 0.8
+AMBIGUOUS_RUN_QUALITY = 0.8
 PREFIX_QUALITY = 0.6
 CORRECTION_QUALITY = 0.5
 CORRECTED_PREFIX_QUALITY = 0.3
@@ -36,6 +37,9 @@ class ProductMatch:
     name_words: list[str]
     brand_words: list[str]
     type_words: list[str]
+    # The name and the brand without stop words and pack sizes.
+    core_name_words: list[str]
+    core_brand_words: list[str]
     # One per term, in query order.
     term_matches: list[TermMatch]
     # The `create_name_key` of the query.
@@ -81,7 +85,16 @@ def match_product(candidate: Candidate, terms: list[Term], query_key: str) -> Pr
         if term.is_required and not match.quality:
             return None
         term_matches.append(match)
-    return ProductMatch(candidate, name_words, brand_words, type_words, term_matches, query_key)
+    return ProductMatch(
+        candidate=candidate,
+        name_words=name_words,
+        brand_words=brand_words,
+        type_words=type_words,
+        core_name_words=remove_filler(name_words),
+        core_brand_words=remove_filler(brand_words),
+        term_matches=term_matches,
+        query_key=query_key,
+    )
 
 
 def match_words(term: Term, words: list[str]) -> TermMatch:
@@ -94,7 +107,9 @@ def match_words(term: Term, words: list[str]) -> TermMatch:
         if (quality := get_word_quality(term, word)) > best_match.quality:
             best_match = TermMatch(quality, (word,), is_correction=quality <= CORRECTION_QUALITY)
     if best_match.quality < EQUIVALENT_QUALITY and (run := find_word_run(term, words)):
-        return TermMatch(EQUIVALENT_QUALITY, run)
+        # A letter and a number often meet by chance: "Grade A 2% milk" is not "a2 milk".
+        is_ambiguous = len(run[0]) == 1 and run[1].isdigit()
+        return TermMatch(AMBIGUOUS_RUN_QUALITY if is_ambiguous else EQUIVALENT_QUALITY, run)
     return best_match
 
 

@@ -7,8 +7,6 @@ from catalogue.search.spelling import get_inflections, get_regional_spellings, g
 from catalogue.search.text import find_filler_indexes
 from catalogue.search.vocabulary import Corrections, split_joined_words
 
-MAX_SHORT_WORD_LENGTH = 2
-
 
 @dataclass(frozen=True)
 class Term:
@@ -37,9 +35,8 @@ def create_terms(words: list[str]) -> list[Term]:
     terms = []
     for index, word in enumerate(words):
         spellings = get_regional_spellings(word)
-        # Before the last word, "dr" in "dr pepper" and "100" in "100 juice" are complete.
-        is_short = len(word) <= MAX_SHORT_WORD_LENGTH
-        is_complete = index < len(words) - 1 and (is_short or word.isdigit())
+        # Before the last word, "c" in "vitamin c serum" and "2" in "2 milk" are complete.
+        is_complete = index < len(words) - 1 and (len(word) == 1 or word.isdigit())
         terms.append(
             Term(
                 word=word,

@@ -7,7 +7,7 @@ from itertools import pairwise
 from catalogue.search.candidates import Candidate
 from catalogue.search.matching import ProductMatch, match_product
 from catalogue.search.query import Term
-from catalogue.search.text import create_name_key, remove_filler
+from catalogue.search.text import create_name_key
 
 QUALITY_WEIGHT = 10.0
 COVERAGE_WEIGHT = 4.0
@@ -60,13 +60,13 @@ def is_claim_broken(match: ProductMatch) -> bool:
 
 
 def is_brand_matched(match: ProductMatch) -> bool:
-    brand_words = set(remove_filler(match.brand_words))
+    brand_words = set(match.core_brand_words)
     return bool(brand_words) and brand_words.issubset(match.matched_words)
 
 
 def calculate_coverage(match: ProductMatch) -> float:
     """Returns the share of the name that the query matched, apart from a repeated brand."""
-    name_words = set(remove_filler(match.name_words))
+    name_words = set(match.core_name_words)
     name_words = name_words.difference(match.brand_words) or name_words
     return len(name_words.intersection(match.matched_words)) / len(name_words) if name_words else 0
 

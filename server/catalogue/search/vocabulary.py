@@ -95,9 +95,10 @@ def find_corrections(words: list[str], has_matches: bool) -> dict[str, Correctio
 
     variants_by_word = {word: create_typo_variants(word) for word in suspects}
     counts = count_words(set().union(*variants_by_word.values()))
-    last_variants = variants_by_word.get(words[-1], set())
-    is_unfinished = not has_matches and last_variants and last_variants.isdisjoint(counts)
-    if is_unfinished and len(words[-1]) >= MIN_UNFINISHED_TYPO_LENGTH:
+    last_word = words[-1]
+    last_variants = variants_by_word.get(last_word, set())
+    may_be_unfinished = len(last_word) >= MIN_UNFINISHED_TYPO_LENGTH and not frequencies[last_word]
+    if may_be_unfinished and not has_matches and last_variants and last_variants.isdisjoint(counts):
         counts |= count_prefixes(last_variants)
 
     corrections = {}
@@ -109,7 +110,7 @@ def find_corrections(words: list[str], has_matches: bool) -> dict[str, Correctio
             if variant in variants and count >= min_count
         ]
         if frequent_variants:
-            are_prefixes = word == words[-1] and not frequencies[word]
+            are_prefixes = word == last_word and may_be_unfinished
             corrections[word] = Corrections(
                 frequent_variants[:MAX_CORRECTIONS_PER_WORD], are_prefixes
             )

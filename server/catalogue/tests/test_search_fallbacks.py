@@ -79,6 +79,22 @@ def test_lists_a_starter_product_for_each_item_of_a_meal(query):
     assert names == ["Salmon", "White rice", "Peas", "Smoked salmon"]
 
 
+def test_simplified_dish_is_not_split_into_items():
+    for name in ("Fish", "Chips"):
+        create_product(name, data_source=DataSource.STARTER)
+    dish = create_product("Fish and chips")
+
+    assert search_products("takeaway fish and chips").products == [dish]
+
+
+def test_meal_replaces_a_correction():
+    create_product("Fried burger")
+    for name in ("Burger", "Fries"):
+        create_product(name, data_source=DataSource.STARTER)
+
+    assert search_products("burger and fries").corrected_query == "burger fries"
+
+
 def test_does_not_split_a_name_with_an_item_that_is_no_starter_product():
     create_product("Cheese", data_source=DataSource.STARTER)
     create_product("Onion rings", brand="Lotus")

@@ -63,7 +63,6 @@ def test_finds_product_without_a_correction(query, brand, name):
         pytest.param("butterscotch", "Butterstick", id="same indexed prefix"),
         pytest.param("vitamin c serum", "Vitamin E serum cream", id="single letter"),
         pytest.param("moisturising cream", "Moisturising lotion", id="long joined form"),
-        pytest.param("dr cherry", "Dried cherry", id="short word before the last"),
         pytest.param("jart", "Lemon tart", id="first letter of a short word"),
         pytest.param("food", "Oat biscuits", id="category lexeme"),
     ],
@@ -107,6 +106,13 @@ def test_does_not_complete_the_correction_of_a_known_word():
         create_product(name)
 
     assert search_products("toast glass").products == []
+
+
+def test_does_not_complete_the_correction_of_a_short_word():
+    create_product("Jam jar")
+    create_product("Jarred dried figs")
+
+    assert search_products("dr jart").products == []
 
 
 def test_initials_exclude_products_with_scattered_letters():

@@ -126,3 +126,10 @@ def test_separate_initials_precede_a_word_with_the_same_letters():
     create_product("M&S crumpets")
 
     assert search_names("m&s") == ["M&S crumpets", "Peanut M&M's"]
+
+
+def test_whole_word_precedes_a_letter_and_a_number_that_spell_it():
+    create_product("Grade A 2% milk")
+    create_product("Skimmed A2 milk")
+
+    assert search_names("a2 milk") == ["Skimmed A2 milk", "Grade A 2% milk"]
