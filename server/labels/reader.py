@@ -7,7 +7,12 @@ from labels.ocr.inference import OcrModels, Pixels
 from labels.ocr.page_reader import PageReader
 from labels.ocr.renditions import generate_renditions
 from labels.photo_quality import check_photo_quality
-from labels.text.extraction import IngredientList, ListExtractor, resembles_list
+from labels.text.extraction import (
+    IngredientList,
+    ListExtractor,
+    resembles_list,
+    starts_with_heading,
+)
 from labels.text.vocabulary import Vocabulary
 
 SAMPLING_INTERVAL = 3
@@ -82,7 +87,11 @@ class LabelReader:
                 long_indices + page_reader.layout.find_lines(MIN_TEXT_ASPECT_RATIO)
             )
             ingredient_list = self._extract_complete_list(page_reader)
-        if ingredient_list and page_reader.retry_uncertain(ingredient_list.line_indices):
+        if ingredient_list and page_reader.retry_uncertain(
+            index
+            for index in ingredient_list.line_indices
+            if self._vocabulary.calculate_known_share(page_reader.recognitions[index].text) < 1
+        ):
             return self._extract_complete_list(page_reader)
         return ingredient_list
 
@@ -92,9 +101,16 @@ class LabelReader:
             indices = page_reader.recognize(
                 neighbor
                 for index in indices
-                if resembles_list(page_reader.recognitions[index].text, self._vocabulary)
-                for neighbor in page_reader.layout.get_neighbors(index)
+                for neighbor in self._find_list_neighbors(page_reader, index)
             )
+
+    def _find_list_neighbors(self, page_reader: PageReader, index: int) -> list[int]:
+        """Returns the adjacent lines over which a list on the line at `index` may extend."""
+        text, layout = page_reader.recognitions[index].text, page_reader.layout
+        if not resembles_list(text, self._vocabulary):
+            return []
+        above = [] if starts_with_heading(text) else layout.find_predecessors(index)
+        return [*above, layout.successors[index]] if index in layout.successors else above
 
     def _extract_complete_list(self, page_reader: PageReader) -> IngredientList | None:
         """Extracts the list, reading on until the line after it has been read."""

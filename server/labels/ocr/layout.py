@@ -34,9 +34,8 @@ class Layout:
             index for index, line in enumerate(self.lines) if line.aspect_ratio >= min_aspect_ratio
         ]
 
-    def get_neighbors(self, index: int) -> list[int]:
-        above = [source for source, target in self.successors.items() if target == index]
-        return [*above, self.successors[index]] if index in self.successors else above
+    def find_predecessors(self, index: int) -> list[int]:
+        return [source for source, target in self.successors.items() if target == index]
 
     def has_detached_fragment(self, indices: list[int]) -> bool:
         """Returns whether another line lies within the area of the paragraph at `indices`."""

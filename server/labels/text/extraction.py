@@ -45,10 +45,18 @@ class IngredientList:
 
 def resembles_list(line_text: str, vocabulary: Vocabulary) -> bool:
     """Returns whether one line, taken alone, could belong to an ingredient list."""
-    if find_headings(line_text) or len(find_separators(line_text)) >= 2:
+    if find_headings(line_text):
+        return True
+    if STATEMENT_PATTERN.match(fold_text(line_text)) or count_prose_words(line_text) > 1:
+        return False
+    if len(find_separators(line_text)) >= 2:
         return True
     is_table_row = NUTRIENT_AMOUNT_PATTERN.search(line_text)
     return not is_table_row and vocabulary.calculate_known_share(line_text) >= MIN_KNOWN_SHARE
+
+
+def starts_with_heading(line_text: str) -> bool:
+    return any(heading.is_explicit and heading.start == 0 for heading in find_headings(line_text))
 
 
 class ListExtractor:
