@@ -16,8 +16,13 @@ MIN_CONFIDENT_READING = 0.9
 MIN_LEGIBLE_CONFIDENCE = 0.5
 RETRY_CONFIDENCE = 0.97
 MIN_RUNNING_TEXT_ASPECT_RATIO = 6
-MIN_CHARACTER_ASPECT_RATIO = 0.33
+MAX_CONDENSED_ASPECT_RATIO = 0.33
 RETRY_HORIZONTAL_SCALE = 1.5
+INITIAL_HORIZONTAL_SCALE = 0.9
+MIN_HORIZONTAL_SCALE = 0.6
+# The recognizer starts to lose characters that are narrower than this.
+TARGET_CHARACTER_ASPECT_RATIO = 0.27
+MIN_MEASURED_TEXT_LENGTH = 15
 
 
 class PageReader:
@@ -47,9 +52,22 @@ class PageReader:
             index for index in dict.fromkeys(indices) if index not in self.recognitions
         )
         # A generator lets the first lines be recognized while the rest are rectified.
-        crops = (rectify_line(self._image, self.layout.lines[index]) for index in unread)
+        scale = self._choose_horizontal_scale()
+        crops = (rectify_line(self._image, self.layout.lines[index], scale) for index in unread)
         self.recognitions.update(zip(unread, self._models.recognize_lines(crops), strict=True))
         return unread
+
+    def _choose_horizontal_scale(self) -> float:
+        """Narrows wide print, since recognition time is proportional to the width of a crop."""
+        character_aspect_ratios = [
+            self.layout.lines[index].aspect_ratio / len(recognition.text)
+            for index, recognition in self.recognitions.items()
+            if len(recognition.text) >= MIN_MEASURED_TEXT_LENGTH
+        ]
+        if not character_aspect_ratios:
+            return INITIAL_HORIZONTAL_SCALE
+        scale = TARGET_CHARACTER_ASPECT_RATIO / min(character_aspect_ratios)
+        return min(max(scale, MIN_HORIZONTAL_SCALE), 1)
 
     def retry_uncertain(self, indices: Iterable[int]) -> bool:
         """Reads uncertain lines again with even contrast, and wider if their print is condensed.
@@ -71,7 +89,7 @@ class PageReader:
     def _rectify_for_retry(self, index: int) -> Pixels:
         line = self.layout.lines[index]
         is_illegible = self.recognitions[index].confidence < MIN_CONFIDENT_READING
-        is_condensed = line.aspect_ratio < MIN_CHARACTER_ASPECT_RATIO * len(
+        is_condensed = line.aspect_ratio < MAX_CONDENSED_ASPECT_RATIO * len(
             self.recognitions[index].text
         )
         return rectify_line(
