@@ -9,7 +9,7 @@ from labels.ocr.ctc import Recognition
 from labels.ocr.geometry import END_MARGIN_IN_HEIGHTS, TextLine, rectify_line
 from labels.ocr.inference import OcrModels, Pixels
 from labels.ocr.layout import build_layout, measure_pitch
-from labels.text.evidence import WordEvidence
+from labels.text.evidence import Evidence
 from labels.text.passages import PrintedLine
 
 MIN_CONFIDENT_READING = 0.9
@@ -115,9 +115,9 @@ class PageReader:
             page[index] = PrintedLine(text, line.width, line.height, pitch, successor)
         return page
 
-    def collect_evidence(self) -> WordEvidence:
-        return {
-            key: frames
-            for line in self.recognitions.values()
-            for key, frames in line.evidence.items()
-        }
+    def collect_evidence(self) -> Evidence:
+        evidence = Evidence()
+        for recognition in self.recognitions.values():
+            evidence.word_frames |= recognition.evidence.word_frames
+            evidence.faint_commas |= recognition.evidence.faint_commas
+        return evidence

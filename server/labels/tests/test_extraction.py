@@ -3,6 +3,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from labels.tests.factories import create_page
+from labels.text.evidence import Evidence
 from labels.text.extraction import ListExtractor
 
 NAMES = ["Aqua", "Glycerin", "Cetyl Alcohol", "Panthenol", "Citric Acid"]
@@ -12,7 +13,9 @@ NAMES_TEXT = ", ".join(NAMES)
 @pytest.fixture(scope="session")
 def extract_ingredients(vocabulary):
     def extract_from_columns(*columns):
-        ingredient_list = ListExtractor(create_page(*columns), vocabulary, {}).extract_list()
+        ingredient_list = ListExtractor(
+            create_page(*columns), vocabulary, Evidence()
+        ).extract_list()
         return ingredient_list.ingredients if ingredient_list else []
 
     return extract_from_columns

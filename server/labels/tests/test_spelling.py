@@ -1,9 +1,10 @@
 import numpy as np
 import pytest
 
-from labels.text.evidence import KEY_ALPHABET, get_alphabet_index
+from labels.text.evidence import KEY_ALPHABET, Evidence, get_alphabet_index
 from labels.text.normalization import create_key
 from labels.text.spelling import correct_spelling, join_wrapped_words
+from labels.text.vocabulary import Vocabulary
 
 
 def create_evidence(word, alternative=None):
@@ -12,12 +13,19 @@ def create_evidence(word, alternative=None):
     for index, (letter, other_letter) in enumerate(zip(word, alternative or word, strict=True)):
         probabilities[index, get_alphabet_index(other_letter)] = 0.2
         probabilities[index, get_alphabet_index(letter)] = 0.8
-    return {create_key(word): np.log(probabilities)}
+    return Evidence({create_key(word): np.log(probabilities)})
 
 
 def test_corrects_word_when_the_known_word_was_almost_as_likely(vocabulary):
     evidence = create_evidence("Partum", alternative="Parfum")
     assert correct_spelling("Partum", vocabulary, evidence) == "Parfum"
+
+
+@pytest.mark.parametrize(("text", "expected"), [("palm ol", "palm oil"), ("4-ol", "4-ol")])
+def test_corrects_known_two_letter_word_only_outside_its_names(text, expected):
+    vocabulary = Vocabulary(["palm oil"], ["terpinen-4-ol"])
+    evidence = Evidence({"ol": create_evidence("oil").word_frames[create_key("oil")]})
+    assert correct_spelling(text, vocabulary, evidence) == expected
 
 
 def test_keeps_clearly_read_word_that_is_one_letter_from_a_known_word(vocabulary):
@@ -47,7 +55,7 @@ def test_keeps_known_word_even_when_another_was_almost_as_likely(vocabulary):
     ],
 )
 def test_normalizes_confusable_characters_and_spaces(vocabulary, text, expected):
-    assert correct_spelling(text, vocabulary, evidence={}) == expected
+    assert correct_spelling(text, vocabulary, Evidence()) == expected
 
 
 @pytest.mark.parametrize(

@@ -3,12 +3,13 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from labels.tests.conftest import SKINCARE_NAMES
+from labels.text.evidence import Evidence
 from labels.text.splitting import split_ingredients
 
 
 @pytest.fixture(scope="session")
 def split_text(vocabulary):
-    return lambda text: split_ingredients(text, vocabulary, evidence={})
+    return lambda text: split_ingredients(text, vocabulary, Evidence())
 
 
 @pytest.mark.parametrize("separator", [", ", ",", "; ", " · ", "•", " - ", ". ", " | "])
@@ -99,3 +100,18 @@ def test_keeps_color_index_after_last_ingredient(split_text):
 @given(st.lists(st.sampled_from(SKINCARE_NAMES.split(", ")), min_size=1, max_size=20))
 def test_returns_the_names_that_were_joined(split_text, names):
     assert split_text(", ".join(names)) == names
+
+
+@pytest.mark.parametrize(
+    ("text", "faint_comma", "expected"),
+    [
+        ("Hemp Milk, Salt", ("hemp", "mllk"), ["Hemp", "Milk", "Salt"]),
+        ("Hemp\nMilk, Salt", ("hemp", ""), ["Hemp", "Milk", "Salt"]),
+        ("Cocoa Butter, Salt", ("cocoa", "butter"), ["Cocoa Butter", "Salt"]),
+        ("Quinoa Milk, Salt", ("qulnoa", "mllk"), ["Quinoa Milk", "Salt"]),
+    ],
+)
+def test_restores_faint_comma_only_between_known_words_of_two_names(
+    vocabulary, text, faint_comma, expected
+):
+    assert split_ingredients(text, vocabulary, Evidence(faint_commas={faint_comma})) == expected

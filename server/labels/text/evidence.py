@@ -1,6 +1,6 @@
-"""What the recognizer saw for each word, for judging whether it could be another word."""
+"""What the recognizer nearly read, for correcting words and restoring commas."""
 
-from collections.abc import Mapping
+from dataclasses import dataclass, field
 
 import numpy as np
 from numpy.typing import NDArray
@@ -13,8 +13,13 @@ KEY_ALPHABET = "_abcdefghjklmnopqrstuvwxyz23456789"
 WordFrames = NDArray[np.float32]
 """The log probability of each column of KEY_ALPHABET in each frame that a word spans."""
 
-WordEvidence = Mapping[str, WordFrames]
-"""The frames of each recognized word, by key."""
+
+@dataclass
+class Evidence:
+    word_frames: dict[str, WordFrames] = field(default_factory=dict)
+    """The frames of each recognized word, by key."""
+    faint_commas: set[tuple[str, str]] = field(default_factory=set)
+    """The keys of the words around each comma that was nearly read. A line's end has key ""."""
 
 
 def get_alphabet_index(character: str) -> int:

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 
-from labels.text.evidence import WordEvidence
+from labels.text.evidence import Evidence
 from labels.text.headings import Heading, find_headings
 from labels.text.list_end import (
     OPEN_ENDINGS,
@@ -60,7 +60,7 @@ def starts_with_heading(line_text: str) -> bool:
 
 
 class ListExtractor:
-    def __init__(self, page: Page, vocabulary: Vocabulary, evidence: WordEvidence) -> None:
+    def __init__(self, page: Page, vocabulary: Vocabulary, evidence: Evidence) -> None:
         self._page = page
         self._vocabulary = vocabulary
         self._evidence = evidence

@@ -5,11 +5,12 @@ import re
 from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
 
-from labels.text.evidence import WordEvidence, calculate_log_likelihood
+from labels.text.evidence import Evidence, calculate_log_likelihood
 from labels.text.normalization import WORD_PATTERN, create_key, fold_text
 from labels.text.vocabulary import Vocabulary
 
 MIN_CORRECTABLE_LENGTH = 2
+MAX_FRAGMENT_LENGTH = 2
 MIN_JOINED_WORD_LENGTH = 4
 MIN_BROKEN_WORD_LENGTH = 6
 CHARACTERS_PER_EDIT = 4
@@ -48,7 +49,7 @@ def join_wrapped_words(text: str, vocabulary: Vocabulary) -> str:
     return WRAPPED_WORD_PATTERN.sub(join, text)
 
 
-def correct_spelling(text: str, vocabulary: Vocabulary, evidence: WordEvidence) -> str:
+def correct_spelling(text: str, vocabulary: Vocabulary, evidence: Evidence) -> str:
     """Returns `text` with misread words corrected.
 
     A word is replaced only when the recognizer found the replacement almost as likely. Spelling
@@ -64,14 +65,22 @@ def correct_spelling(text: str, vocabulary: Vocabulary, evidence: WordEvidence) 
         # A digit is a misread letter only in a long word; "B12" and "E471" are codes.
         if len(key) < MIN_CORRECTABLE_LENGTH or sum(map(str.isdigit, word.group())) > len(key) // 6:
             continue
-        correction = split_joined_words(key, vocabulary) or find_nearest_word(
-            keys[index - 1 : index + 2], vocabulary, evidence
-        )
+        correction = correct_word(keys[index - 1 : index + 2], vocabulary, evidence)
         spelling = " ".join(vocabulary.words[part] for part in correction)
         if correction and spelling != word.group().lower():
             keys[index] = correction[0]
             text = text[: word.start()] + respell_word(word.group(), spelling) + text[word.end() :]
     return text
+
+
+def correct_word(keys: list[str], vocabulary: Vocabulary, evidence: Evidence) -> list[str]:
+    """Returns the keys of the words that the middle of `keys` stands for, or nothing."""
+    key = keys[1]
+    # The "ol" of "terpinen-4-ol" is a known word, but after "palm" it is a misread "oil".
+    is_fragment = len(key) <= MAX_FRAGMENT_LENGTH and not vocabulary.fits_context(*keys)
+    if not is_fragment and (words := split_joined_words(key, vocabulary)):
+        return words
+    return find_nearest_word(keys, vocabulary, evidence)
 
 
 def join_broken_words(text: str, vocabulary: Vocabulary) -> str:
@@ -136,27 +145,32 @@ def can_be_adjacent(left_key: str, right_key: str, vocabulary: Vocabulary) -> bo
     )
 
 
-def find_nearest_word(keys: list[str], vocabulary: Vocabulary, evidence: WordEvidence) -> list[str]:
+def find_nearest_word(keys: list[str], vocabulary: Vocabulary, evidence: Evidence) -> list[str]:
     """Returns the key of the one word that clearly explains the middle of `keys`, or nothing."""
     previous_key, key, next_key = keys
-    frames = evidence.get(key)
+    frames = evidence.word_frames.get(key)
     max_distance = min(1 + len(key) // CHARACTERS_PER_EDIT, MAX_EDIT_COUNT)
     matches = process.extract(
         key,
         vocabulary.words.keys(),
         scorer=Levenshtein.distance,
         score_cutoff=max_distance,
-        limit=MAX_CANDIDATE_COUNT,
+        limit=None,
+    )
+    candidates = sorted(
+        (distance, not vocabulary.fits_context(previous_key, word, next_key), word)
+        for word, distance, _ in matches
+        if word != key
     )
     scores = {}
-    for word, distance, _ in matches:
+    for distance, _, word in candidates[:MAX_CANDIDATE_COUNT]:
         if frames is None:
             log_ratio = -UNOBSERVED_EDIT_COST * distance
         else:
             log_ratio = calculate_log_likelihood(frames, word) - calculate_log_likelihood(
                 frames, key
             )
-        fits_context = bool({(previous_key, word), (word, next_key)} & vocabulary.word_pairs)
+        fits_context = vocabulary.fits_context(previous_key, word, next_key)
         scores[word] = (
             log_ratio + min(len(word), MAX_KNOWN_WORD_BONUS) + CONTEXT_BONUS * fits_context
         )

@@ -3,8 +3,8 @@
 import re
 
 from labels.text.brackets import balance_brackets, mask_brackets
-from labels.text.evidence import WordEvidence
-from labels.text.normalization import fold_text
+from labels.text.evidence import Evidence
+from labels.text.normalization import create_key, fold_text
 from labels.text.phrases import COLORANT_CLAUSE_PATTERN, MINOR_INGREDIENT_CLAUSE_PATTERN
 from labels.text.segmentation import (
     FOOD_WEIGHTS,
@@ -20,15 +20,16 @@ MAX_ITEM_LENGTH = 1000
 EDGE_CHARACTERS = " \n\f.,:;-–—_'\"`´“”‘’/\\+=<>!?"
 FOOTNOTE_MARK_PATTERN = re.compile(r"[*†‡°^]+")
 LEADING_CONJUNCTION_PATTERN = re.compile(r"^(?:and|&|et)\s+", re.IGNORECASE)
+WORD_GAP_PATTERN = re.compile(r"([^\W_]+)(\s)(?=([^\W_]+))")
 # A formula or batch code after the last ingredient, such as "[PR-0000919]".
 TRAILING_CODE_PATTERN = re.compile(
     r"\s*[(\[<](?!C\.?[Il]|E ?\d|INS)[^()\[\]]{0,14}\d[\dO]{4}[^()\[\]]{0,8}[)\]>]$"
 )
 
 
-def split_ingredients(text: str, vocabulary: Vocabulary, evidence: WordEvidence) -> list[str]:
+def split_ingredients(text: str, vocabulary: Vocabulary, evidence: Evidence) -> list[str]:
     text = remove_clauses(join_wrapped_words(remove_stray_bullets(text), vocabulary))
-    text = correct_spelling(text, vocabulary, evidence)
+    text = correct_spelling(restore_faint_commas(text, vocabulary, evidence), vocabulary, evidence)
     items = [item for item in split_at_separators(text) if is_ingredient(item, vocabulary)]
     if not items:
         return []
@@ -51,6 +52,22 @@ def remove_clauses(text: str) -> str:
     for clause in reversed(list(MINOR_INGREDIENT_CLAUSE_PATTERN.finditer(masked_text))):
         text = f"{text[: clause.start()]},{text[clause.end() :]}"
     return text
+
+
+def restore_faint_commas(text: str, vocabulary: Vocabulary, evidence: Evidence) -> str:
+    """Inserts each comma that was nearly read between known words that share no name."""
+
+    def restore(gap: re.Match[str]) -> str:
+        left, space, right = gap.groups()
+        keys = (create_key(left), create_key(right))
+        has_comma = (
+            (keys if space == " " else (keys[0], "")) in evidence.faint_commas
+            and all(key in vocabulary.words for key in keys)
+            and keys not in vocabulary.word_pairs
+        )
+        return f"{left},{space}" if has_comma else gap.group()
+
+    return WORD_GAP_PATTERN.sub(restore, text)
 
 
 def split_at_separators(text: str) -> list[str]:

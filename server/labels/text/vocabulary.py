@@ -78,6 +78,10 @@ class Vocabulary:
     def is_known_word(self, word: str) -> bool:
         return create_key(word) in self.words
 
+    def fits_context(self, previous_key: str, key: str, next_key: str) -> bool:
+        """Returns whether a name has `key` after `previous_key` or before `next_key`."""
+        return (previous_key, key) in self.word_pairs or (key, next_key) in self.word_pairs
+
     def count_known_words(self, text: str) -> int:
         return sum(len(key) >= MIN_WORD_LENGTH and key in self.words for key in split_keys(text))
 
