@@ -18,6 +18,7 @@ MAX_ROW_DISTANCE = 4.5
 MAX_EDGE_OFFSET = 0.6
 MIN_GUTTER_WIDTH = 0.7
 MIN_SPACE_WIDTH = 0.2
+MAX_GLARE_GAP = 7.0
 
 MIN_EDGE_ROW_COUNT = 2
 MIN_GUTTER_TO_SPACE_RATIO = 1.7
@@ -80,6 +81,25 @@ def find_wide_gaps(image: Pixels, line: TextLine) -> Coordinates:
     if len(space_widths) > 2:
         min_width = max(min_width, MIN_GUTTER_TO_SPACE_RATIO * float(np.median(space_widths)))
     return blanks[widths >= min_width]
+
+
+def starts_column(fragment: TextLine, fragments: list[TextLine]) -> bool:
+    """Returns whether other rows start at the same x, with no text just before them.
+
+    Where glare cuts through a paragraph, every row has text on both sides of it.
+    """
+    tolerance = MAX_EDGE_OFFSET * fragment.height
+    aligned = [other for other in fragments if abs(other.left - fragment.left) < tolerance]
+    return sum(not has_text_before(row, fragments) for row in aligned) >= MIN_EDGE_ROW_COUNT
+
+
+def has_text_before(row: TextLine, fragments: list[TextLine]) -> bool:
+    return any(
+        -1 < (row.left - other.right) / row.height < MAX_GLARE_GAP
+        and abs(other.ys[-1] - row.ys[0]) < MIN_ROW_DISTANCE * row.height
+        for other in fragments
+        if other is not row
+    )
 
 
 def is_glare(image: Pixels, line: TextLine, fragment: TextLine) -> bool:

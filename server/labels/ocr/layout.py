@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from labels.ocr.columns import is_glare, split_at_gutters
+from labels.ocr.columns import MAX_GLARE_GAP, is_glare, split_at_gutters, starts_column
 from labels.ocr.geometry import TextLine, select_nearby
 from labels.ocr.inference import Pixels
 from labels.ocr.ink import MIN_ROW_DISTANCE, extend_over_ink
@@ -12,7 +12,6 @@ from labels.ocr.ink import MIN_ROW_DISTANCE, extend_over_ink
 # Distances are in text heights.
 MAX_WORD_GAP = 0.9
 MAX_JUSTIFIED_GAP = 3.0
-MAX_GLARE_GAP = 7.0
 MAX_OCCLUDED_GAP = 14.0
 MAX_BASELINE_OFFSET = 0.4
 MAX_PARAGRAPH_PITCH = 1.7
@@ -119,7 +118,10 @@ def is_continuation(
         if is_enclosed or gap < MAX_JUSTIFIED_GAP:
             return True
     return (
-        0 < gap < MAX_GLARE_GAP and offset < MAX_BASELINE_OFFSET and is_glare(image, line, fragment)
+        0 < gap < MAX_GLARE_GAP
+        and offset < MAX_BASELINE_OFFSET
+        and is_glare(image, line, fragment)
+        and not starts_column(fragment, fragments)
     )
 
 

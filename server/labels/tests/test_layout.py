@@ -46,6 +46,13 @@ def test_joins_fragments_across_glare():
     assert get_spans(build_layout(image, fragments)) == [(20, 570)] * 2
 
 
+def test_keeps_columns_apart_when_glare_lies_on_their_gutter():
+    fragments = [*create_columns([30]), *(create_fragment(320, 570, y) for y in (55, 80))]
+    image = draw_fragments(fragments)
+    image[:, 275:315] = 255
+    assert get_spans(build_layout(image, fragments))[:2] == [(20, 270), (320, 570)]
+
+
 def test_splits_fragment_that_spans_a_gutter():
     image = draw_fragments(create_columns([30, 55, 80]))
     fragments = [create_fragment(20, 570, 30), *create_columns([55, 80])]
