@@ -1,4 +1,4 @@
-import { pointCameraAt } from '../support/camera';
+import { photographSample, pointCameraAt } from '../support/camera';
 import { expect, test } from '../support/fixtures';
 import {
   dragIngredient,
@@ -98,6 +98,14 @@ test('label result', async ({ app, page, takeScreenshot }) => {
   await app.pressButton('Log it');
   await app.pressButton('Delete product');
   await takeScreenshot('product-delete-logged');
+});
+
+test('two forms of sugar', async ({ app, page, takeScreenshot }) => {
+  await app.launch();
+  await photographSample(page, 'Food label');
+  await app.pressButton('Edit ingredients');
+  await page.getByText('Already counted').scrollIntoViewIfNeeded();
+  await takeScreenshot('product-edit-already-counted');
 });
 
 test('editing', async ({ app, page, takeScreenshot }) => {
