@@ -8,6 +8,7 @@ import { TouchTarget } from '../../../components/TouchTarget';
 import type { Plan } from '../../../domain/subscription/entitlement';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii } from '../../../theme/dimensions';
+import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 import { useTheme } from '../../../theme/useTheme';
 import { formatPlanDetail, formatPrice } from '../formatPlan';
 
@@ -24,6 +25,7 @@ export function PlanOption({
 }: PlanOptionProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isLargeText } = useLayoutConstraints();
   const isYearly = plan.id === 'yearly';
   const title = isYearly ? 'Yearly' : 'Monthly';
   const Icon = isSelected ? CircleCheck : Circle;
@@ -43,7 +45,7 @@ export function PlanOption({
       style={[styles.option, isSelected && styles.selected]}
     >
       <ListRow
-        title={title}
+        title={isLargeText ? `${title} · ${formatPrice(plan)}` : title}
         subtitle={formatPlanDetail(plan)}
         tag={isYearly && <TagLabel label="Best value" tone="accent" />}
         leading={
@@ -53,9 +55,11 @@ export function PlanOption({
           />
         }
         trailing={
-          <ThemedText weight="semibold" isNumeric maxFontSizeMultiplier={1.4}>
-            {formatPrice(plan)}
-          </ThemedText>
+          !isLargeText && (
+            <ThemedText weight="semibold" isNumeric>
+              {formatPrice(plan)}
+            </ThemedText>
+          )
         }
       />
     </TouchTarget>

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
-import { NoticeBanner } from '../../../components/NoticeBanner';
 import { SkeletonBlock, SkeletonRows } from '../../../components/Skeleton';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
@@ -23,7 +22,12 @@ import { PlanOption } from './PlanOption';
 
 const PLAN_ORDER: PlanId[] = ['yearly', 'monthly'];
 
-export function PlanPicker(): ReactElement {
+interface PlanPickerProps {
+  /** Receives null when a purchase starts, and a message when it fails. */
+  onNoticeChange(message: string | null): void;
+}
+
+export function PlanPicker({ onNoticeChange }: PlanPickerProps): ReactElement {
   const navigation = useNavigation();
   const { platform, stores } = useServices();
   const [selectedId, setSelectedId] = useState<PlanId>('yearly');
@@ -43,6 +47,8 @@ export function PlanPicker(): ReactElement {
       }
       saveEntitlement(stores.subscription, entitlement);
     },
+    onMutate: () => onNoticeChange(null),
+    onError: error => onNoticeChange(formatPurchaseError(error)),
   });
 
   if (plansQuery.isPending) {
@@ -95,12 +101,6 @@ export function PlanPicker(): ReactElement {
           />
         ))}
       </View>
-      {purchase.isError && (
-        <NoticeBanner
-          icon={CloudAlert}
-          message={formatPurchaseError(purchase.error)}
-        />
-      )}
       <ActionButton
         label={purchase.isPending ? 'Waiting for the store…' : purchaseLabel}
         isLoading={purchase.isPending}

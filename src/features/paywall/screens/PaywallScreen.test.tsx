@@ -91,6 +91,17 @@ test('reports a store that is unavailable during a restore', async () => {
   );
 });
 
+test('replaces the purchase notice with the restore notice', async () => {
+  await renderApp({ scenarios: ['fresh-install', 'billing-cancelled'] });
+  await pressButton(TRIAL_BUTTON);
+  await screen.findByText(/Purchase cancelled/);
+
+  await pressButton('Restore purchases');
+
+  await screen.findByText(/No purchase to restore/);
+  expect(screen.queryByText(/Purchase cancelled/)).toBeNull();
+});
+
 test('offers no second trial', async () => {
   await renderApp({ scenarios: ['trial-expired'] });
 

@@ -3,7 +3,7 @@ import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark } from '../../../components/BrandMark';
@@ -19,6 +19,7 @@ import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 import { useTheme } from '../../../theme/useTheme';
 import { PaywallHero } from '../components/PaywallHero';
 import { PaywallLinks } from '../components/PaywallLinks';
+import { PaywallNotice } from '../components/PaywallNotice';
 import { PlanPicker } from '../components/PlanPicker';
 
 // Below this window height the illustration would push the plans off screen.
@@ -40,7 +41,10 @@ export function PaywallScreen(): ReactElement {
   const bottomInset = useBottomInset();
   const { hasSubscribed } = useSubscription();
   const scrollRef = useRef<ScrollView>(null);
+  const [notice, setNotice] = useState<string | null>(null);
   const isPushed = hasSubscribed && navigation.getState()?.type === 'stack';
+  // On a short screen the tab bar takes the height of the brand row.
+  const hasBrandRow = !hasSubscribed || isPushed || !isShort;
 
   return (
     <View style={[styles.screen, { paddingTop: topInset }]}>
@@ -49,29 +53,31 @@ export function PaywallScreen(): ReactElement {
         ref={scrollRef}
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
       >
-        <View style={styles.brand}>
-          {isPushed && (
-            <View style={styles.backButton}>
-              <IconButton
-                icon={ChevronLeft}
-                label="Back"
-                onPress={navigation.goBack}
-              />
-            </View>
-          )}
-          <BrandMark size={28} color={colors.accent} />
-          <ThemedText
-            variant="section"
-            weight="bold"
-            maxFontSizeMultiplier={1.3}
-          >
-            Porelight
-          </ThemedText>
-        </View>
+        {hasBrandRow && (
+          <View style={styles.brand}>
+            {isPushed && (
+              <View style={styles.backButton}>
+                <IconButton
+                  icon={ChevronLeft}
+                  label="Back"
+                  onPress={navigation.goBack}
+                />
+              </View>
+            )}
+            <BrandMark size={28} color={colors.accent} />
+            <ThemedText
+              variant="section"
+              weight="bold"
+              maxFontSizeMultiplier={1.3}
+            >
+              Porelight
+            </ThemedText>
+          </View>
+        )}
         {!hasSubscribed && height / fontScale >= MIN_HEIGHT_WITH_HERO && (
           <PaywallHero />
         )}
-        <View style={styles.introduction}>
+        <View style={[styles.introduction, !hasBrandRow && styles.topmost]}>
           <ThemedText
             role="heading"
             variant="title"
@@ -105,10 +111,14 @@ export function PaywallScreen(): ReactElement {
           </View>
         )}
         <View>
-          <PlanPicker />
-          <PaywallLinks
-            onNoticeLayout={() => scrollRef.current?.scrollToEnd()}
-          />
+          <PlanPicker onNoticeChange={setNotice} />
+          {notice && (
+            <PaywallNotice
+              message={notice}
+              onLayout={() => scrollRef.current?.scrollToEnd()}
+            />
+          )}
+          <PaywallLinks onNoticeChange={setNotice} />
         </View>
       </ScrollView>
     </View>
@@ -132,6 +142,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   backButton: { position: 'absolute', left: 0 },
   introduction: { gap: spacing.sm },
+  topmost: { paddingTop: spacing.lg },
   headline: { fontSize: 28, lineHeight: 33 },
   valuePoints: { gap: spacing.sm },
   inset: { paddingHorizontal: spacing.md },
