@@ -22,6 +22,14 @@ test('settings and its pages', async ({ app, page, takeScreenshot }) => {
   }
 });
 
+test('end of How scores work', async ({ app, page, takeScreenshot }) => {
+  await app.launch();
+  await app.openTab('Settings');
+  await app.pressButton('How scores work');
+  await page.getByText('A score is a guide').scrollIntoViewIfNeeded();
+  await takeScreenshot('settings-scores-end');
+});
+
 test('settings after expiry, with notifications denied', async ({
   app,
   page,

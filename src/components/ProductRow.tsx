@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Product } from '../domain/products/product';
 import { getDisplayScore, scoreProduct } from '../domain/products/scoreProduct';
-import { appendIngredientPreview } from '../domain/products/unnamedLabel';
+import {
+  appendIngredientPreview,
+  DEFAULT_LABEL_NAME,
+} from '../domain/products/unnamedLabel';
 import { IconTile } from './IconTile';
 import { ListRow, type ListRowProps } from './ListRow';
 import {
@@ -17,14 +20,20 @@ interface ProductRowProps extends Pick<
   product: Product;
 }
 
+function formatOrigin({ dataSource, source, name }: Product): string | null {
+  if (dataSource === 'starter') {
+    return 'Typical recipe';
+  }
+  // DEFAULT_LABEL_NAME already states the origin.
+  return source === 'catalogue' || name === DEFAULT_LABEL_NAME
+    ? null
+    : 'Added by you';
+}
+
 /** Formats the brand or origin and the category, such as "Maren · Skincare". */
 export function formatProductSubtitle(product: Product): string {
-  const origin =
-    product.dataSource === 'starter'
-      ? 'Typical recipe'
-      : product.source !== 'catalogue' && 'Added by you';
   return [
-    product.brand ?? origin,
+    product.brand ?? formatOrigin(product),
     productCategoryAppearances[product.category].label,
     product.override && 'Edited',
   ]

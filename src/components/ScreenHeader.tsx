@@ -28,6 +28,7 @@ export function ScreenHeader({
             role="heading"
             variant={onBack ? 'section' : 'title'}
             isCentered={!!onBack}
+            style={styles.titleText}
             maxFontSizeMultiplier={1.3}
             // A single word shrinks to fit and does not break across lines.
             numberOfLines={title.includes(' ') ? undefined : 1}
@@ -52,7 +53,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
-  title: { flex: 1, paddingHorizontal: spacing.xs },
+  title: { flex: 1 },
+  titleText: { marginHorizontal: spacing.xs },
   actions: {
     minWidth: sizes.touchTarget,
     flexDirection: 'row',

@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../theme/dimensions';
+import { useLayoutConstraints } from '../theme/useLayoutConstraints';
 import { RowGroup } from './RowGroup';
 
 const PULSE_DURATION_MS = 700;
@@ -46,12 +47,15 @@ export function SkeletonRows({
   rowCount,
 }: SkeletonRowsProps): ReactElement {
   const styles = useStyles();
+  const { isCompact } = useLayoutConstraints();
   return (
     <View accessible role="progressbar" aria-label={label}>
       <RowGroup>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
-            <SkeletonBlock width={sizes.iconTile} height={sizes.iconTile} />
+            {!isCompact && (
+              <SkeletonBlock width={sizes.iconTile} height={sizes.iconTile} />
+            )}
             <View style={styles.texts}>
               <SkeletonBlock width={index % 2 ? '60%' : '80%'} height={14} />
               <SkeletonBlock width="40%" height={11} />
@@ -67,6 +71,7 @@ export function SkeletonRows({
 const useStyles = createThemedStyles(colors => ({
   block: { borderRadius: radii.tile, backgroundColor: colors.fill },
   row: {
+    minHeight: 62,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -116,5 +116,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.button,
     backgroundColor: colors.surface,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  message: { flex: 1, paddingVertical: spacing.sm, paddingRight: spacing.sm },
 }));

@@ -1,6 +1,8 @@
 import { MAX_SEVERITY } from '../../domain/diary/diary';
 
 export const PLOT_HEIGHT = 132;
+// Pixel rounding draws narrower bars at visibly unequal widths.
+const MIN_BAR_WIDTH = 2;
 const MAX_BAR_WIDTH = 18;
 const BAR_WIDTH_RATIO = 0.62;
 
@@ -11,7 +13,8 @@ interface Point {
 
 /** Each day has an equal column, with its bar and its point in the middle. */
 export function getBarWidth(columnWidth: number): number {
-  return Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_RATIO);
+  const width = Math.max(MIN_BAR_WIDTH, columnWidth * BAR_WIDTH_RATIO);
+  return Math.min(MAX_BAR_WIDTH, columnWidth, width);
 }
 
 export function getDayIndex(

@@ -36,6 +36,11 @@ const CONFIDENCE_LABELS: Record<Confidence, string> = {
   high: 'High confidence',
 };
 
-export function formatEvidence({ exposureCount, confidence }: Suspect): string {
-  return `${exposureCount} exposures · ${CONFIDENCE_LABELS[confidence]}`;
+/** `isStacked` puts the exposure count and the confidence on separate lines. */
+export function formatEvidence(
+  { exposureCount, confidence }: Suspect,
+  isStacked: boolean,
+): string {
+  const separator = isStacked ? '\n' : ' · ';
+  return `${exposureCount} exposures${separator}${CONFIDENCE_LABELS[confidence]}`;
 }

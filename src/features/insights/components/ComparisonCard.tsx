@@ -14,6 +14,7 @@ import type { Suspect } from '../../../domain/triggers/findSuspects';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii, spacing } from '../../../theme/dimensions';
 import type { ColorName } from '../../../theme/palette';
+import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 import { useTheme } from '../../../theme/useTheme';
 import {
   formatEvidence,
@@ -82,15 +83,18 @@ export function ComparisonCard({
   comparison,
 }: ComparisonCardProps): ReactElement {
   const styles = useStyles();
+  const { isCompact } = useLayoutConstraints();
   const mark = getMarkAppearance(suspect);
   return (
     <SurfaceCard style={styles.card}>
       <View style={styles.header}>
-        <IconTile icon={getFactorIcon(suspect.factor)} tone={mark.tone} />
+        {!isCompact && (
+          <IconTile icon={getFactorIcon(suspect.factor)} tone={mark.tone} />
+        )}
         <View style={styles.evidence}>
           <TagLabel {...mark} />
           <ThemedText variant="secondary" color="mutedText">
-            {formatEvidence(suspect)}
+            {formatEvidence(suspect, isCompact)}
           </ThemedText>
         </View>
         <LiftValue

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { Footnote } from '../../../components/Footnote';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import type { SuspectList } from '../../../domain/triggers/findSuspects';
 import { getFactorIcon, getFactorTitle } from '../suspectAppearance';
 import { ExpandableRows } from './ExpandableRows';
-import { Footnote } from './Footnote';
 
 export function RoutineSection({
   routineFactors,

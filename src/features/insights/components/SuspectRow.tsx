@@ -3,6 +3,7 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { TagLabel } from '../../../components/TagLabel';
 import type { Suspect } from '../../../domain/triggers/findSuspects';
+import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 import { formatLift, formatList } from '../insightsText';
 import {
   formatEvidence,
@@ -31,12 +32,13 @@ export function SuspectRow({
   onPress(): void;
 }): ReactElement {
   const { factor, companions, lift, isSignificant } = suspect;
+  const { isCompact } = useLayoutConstraints();
   const mark = getMarkAppearance(suspect);
   return (
     <ListRow
       title={getFactorTitle(factor)}
       subtitle={
-        formatEvidence(suspect) +
+        formatEvidence(suspect, isCompact) +
         (companions.length > 0 ? `\n${formatCompanions(suspect)}` : '')
       }
       tag={<TagLabel {...mark} />}

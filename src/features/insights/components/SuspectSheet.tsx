@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useMemo } from 'react';
+import { Footnote } from '../../../components/Footnote';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import { ProductRow } from '../../../components/ProductRow';
@@ -18,7 +19,6 @@ import { getFactorTitle } from '../suspectAppearance';
 import { ComparisonCard } from './ComparisonCard';
 import { ExpandableRows } from './ExpandableRows';
 import { ExposureRow } from './ExposureRow';
-import { Footnote } from './Footnote';
 
 interface SuspectSheetProps {
   suspect: Suspect;

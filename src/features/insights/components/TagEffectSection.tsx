@@ -4,6 +4,7 @@ import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Moon from 'lucide-react-native/icons/moon';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactElement, useMemo } from 'react';
+import { Footnote } from '../../../components/Footnote';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -15,8 +16,8 @@ import {
   calculateTagEffects,
   PREMENSTRUAL_LABEL,
 } from '../../../domain/triggers/tagEffects';
+import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 import { ExpandableRows } from './ExpandableRows';
-import { Footnote } from './Footnote';
 import { LiftValue } from './LiftValue';
 
 const TAG_ICONS = new Map<string, LucideIcon>([
@@ -31,6 +32,7 @@ export function TagEffectSection({
   range: DiaryRange;
 }): ReactElement {
   const tagEffects = useMemo(() => calculateTagEffects(range), [range]);
+  const separator = useLayoutConstraints().isLargeText ? ',\n' : ', ';
   return (
     <>
       <SectionHeader title="Beyond products" />
@@ -50,7 +52,7 @@ export function TagEffectSection({
               <ListRow
                 key={label}
                 title={label}
-                subtitle={`${inside.meanSeverity.toFixed(1)} on ${inside.count} days, ${outside.meanSeverity.toFixed(1)} otherwise`}
+                subtitle={`${inside.meanSeverity.toFixed(1)} on ${inside.count} days${separator}${outside.meanSeverity.toFixed(1)} otherwise`}
                 decoration={<IconTile icon={TAG_ICONS.get(label) ?? Tag} />}
                 trailing={<LiftValue lift={lift} caption="severity" />}
               />

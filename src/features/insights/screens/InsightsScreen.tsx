@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { DiaryOfflineBanner } from '../../../components/DiaryOfflineBanner';
+import { Footnote } from '../../../components/Footnote';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -10,7 +11,6 @@ import { useToday } from '../../../hooks/useToday';
 import type { TabScreenProps } from '../../../navigation/routes';
 import { CheckProgressState } from '../components/CheckProgressState';
 import { ExpandableRows } from '../components/ExpandableRows';
-import { Footnote } from '../components/Footnote';
 import { NoSuspectsState } from '../components/NoSuspectsState';
 import { RoutineSection } from '../components/RoutineSection';
 import { SuspectRow } from '../components/SuspectRow';

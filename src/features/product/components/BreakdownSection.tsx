@@ -26,7 +26,7 @@ function formatFlagNote({ position, isHalved, reason }: Flag): string | null {
 }
 
 function FlagLine({ flag, onPress }: { flag: Flag; onPress(): void }) {
-  const { isLargeText } = useLayoutConstraints();
+  const { isLargeText, isCompact } = useLayoutConstraints();
   const note = formatFlagNote(flag);
   const label = [
     flag.ingredient,
@@ -40,7 +40,7 @@ function FlagLine({ flag, onPress }: { flag: Flag; onPress(): void }) {
       onPress={onPress}
       style={[styles.line, !isLargeText && styles.indented]}
     >
-      <View style={styles.lineBody}>
+      <View style={[styles.lineBody, !isCompact && styles.inlineBody]}>
         <View style={styles.lineTexts}>
           <ThemedText variant="secondary">{flag.ingredient}</ThemedText>
           {note && (
@@ -138,8 +138,8 @@ const styles = StyleSheet.create({
   },
   // Aligns with the section's title, past its icon.
   indented: { paddingLeft: 60 },
-  lineBody: {
-    flex: 1,
+  lineBody: { flex: 1 },
+  inlineBody: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -4,6 +4,7 @@ import { ThemedText } from '../../../components/ThemedText';
 import type { AnalyzedIngredient } from '../../../domain/scoring/types';
 import { spacing } from '../../../theme/dimensions';
 import { toneColorNames } from '../../../theme/palette';
+import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 import type { IngredientStatus } from '../ingredientStatus';
 
 interface IngredientLineProps {
@@ -16,6 +17,7 @@ export function IngredientLine({
   ingredient,
   status,
 }: IngredientLineProps): ReactElement {
+  const { isLargeText } = useLayoutConstraints();
   return (
     <View style={styles.line}>
       <ThemedText
@@ -23,7 +25,7 @@ export function IngredientLine({
         color="mutedText"
         isNumeric
         maxFontSizeMultiplier={1.3}
-        style={styles.position}
+        style={isLargeText ? styles.largePosition : styles.position}
       >
         {ingredient.position}
       </ThemedText>
@@ -47,6 +49,8 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingVertical: 9,
   },
+  // Both widths hold two digits, so that the names align.
   position: { minWidth: 20 },
+  largePosition: { minWidth: 24 },
   texts: { flex: 1 },
 });

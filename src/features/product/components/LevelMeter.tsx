@@ -33,7 +33,12 @@ export function LevelMeter({
           />
         ))}
       </View>
-      <ThemedText variant="caption" color="mutedText" isNumeric>
+      <ThemedText
+        variant="caption"
+        color="mutedText"
+        isNumeric
+        maxFontSizeMultiplier={1.5}
+      >
         {label}
       </ThemedText>
     </View>

@@ -19,7 +19,7 @@ export function PhotographPrompt({
   barcode,
   onPress,
 }: PhotographPromptProps): ReactElement {
-  const { isCompact } = useLayoutConstraints();
+  const { isCompact, isLargeText } = useLayoutConstraints();
   const button = (
     <ActionButton
       label="Photograph the ingredients"
@@ -34,7 +34,7 @@ export function PhotographPrompt({
   return (
     <SurfaceCard tone="accent" style={styles.card}>
       <View style={styles.header}>
-        <IconTile icon={Barcode} tone="accent" />
+        {!isLargeText && <IconTile icon={Barcode} tone="accent" />}
         <View style={styles.titles}>
           <ThemedText role="heading" variant="section">
             This one’s new to us

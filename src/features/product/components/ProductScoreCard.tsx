@@ -27,9 +27,12 @@ function BandPill({ band }: { band: ScoreBand }): ReactElement {
   const { colors } = useTheme();
   const { label, icon: Icon, tone } = bandAppearances[band];
   const { text, tint } = toneColorNames[tone];
+  const { isNarrow } = useLayoutConstraints();
+  // On a narrow screen the unrated label needs the icon's width to fit one line.
+  const hasIcon = !(isNarrow && band === 'unrated');
   return (
     <View style={[styles.pill, { backgroundColor: colors[tint] }]}>
-      <Icon size={16} color={colors[text]} />
+      {hasIcon && <Icon size={16} color={colors[text]} />}
       <ThemedText
         variant="secondary"
         weight="bold"
@@ -108,7 +111,13 @@ export function ProductScoreCard({
 
   return (
     <SurfaceCard tone={bandAppearances[result.band].tone} isPadded={false}>
-      <View style={[styles.summary, isLargeText && styles.stacked]}>
+      <View
+        style={[
+          styles.summary,
+          isNarrow && styles.narrow,
+          isLargeText && styles.stacked,
+        ]}
+      >
         <ScoreRing score={getDisplayScore(result)} size={isNarrow ? 80 : 108} />
         <View style={[styles.texts, !isLargeText && styles.besideRing]}>
           {onEditDetails ? (
@@ -140,6 +149,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: 14,
   },
+  narrow: { gap: spacing.md },
   stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   texts: { maxWidth: '100%', gap: spacing.sm },
   besideRing: { flex: 1 },

@@ -7,6 +7,7 @@ import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
 import type { ScoreResult } from '../../../domain/scoring/types';
 import { spacing } from '../../../theme/dimensions';
+import { useLayoutConstraints } from '../../../theme/useLayoutConstraints';
 import { formatRecognizedCount } from '../flagPresentation';
 
 function describeUnrated(result: ScoreResult): string {
@@ -27,6 +28,7 @@ export function ResultExplanation({
 }: {
   result: ScoreResult;
 }): ReactElement | null {
+  const { isLargeText } = useLayoutConstraints();
   const isUnrated = result.band === 'unrated';
   if (!isUnrated && result.flags.length > 0) {
     return null;
@@ -35,10 +37,12 @@ export function ResultExplanation({
   return (
     <SurfaceCard style={styles.card}>
       <View style={styles.header}>
-        <IconTile
-          icon={isUnrated ? ScanSearch : ShieldCheck}
-          tone={isUnrated ? 'neutral' : 'friendly'}
-        />
+        {!isLargeText && (
+          <IconTile
+            icon={isUnrated ? ScanSearch : ShieldCheck}
+            tone={isUnrated ? 'neutral' : 'friendly'}
+          />
+        )}
         <View style={styles.titles}>
           <ThemedText role="heading" variant="section">
             {isUnrated ? 'No score yet' : 'Nothing to flag'}

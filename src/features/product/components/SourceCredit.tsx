@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Footnote } from '../../../components/Footnote';
 import { ThemedText } from '../../../components/ThemedText';
 import {
   OPEN_BEAUTY_FACTS,
@@ -10,7 +11,6 @@ import {
 } from '../../../domain/products/dataSources';
 import type { Product } from '../../../domain/products/product';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
-import { spacing } from '../../../theme/dimensions';
 
 type CreditPart = string | SourceLink;
 
@@ -40,7 +40,7 @@ function getCreditParts(product: Product): CreditPart[] {
 export function SourceCredit({ product }: { product: Product }): ReactElement {
   const openUrl = useOpenUrl();
   return (
-    <ThemedText variant="caption" color="mutedText" style={styles.credit}>
+    <Footnote>
       {getCreditParts(product).map(part =>
         typeof part === 'string' ? (
           part
@@ -58,11 +58,10 @@ export function SourceCredit({ product }: { product: Product }): ReactElement {
         ),
       )}{' '}
       Scores are a guide, not medical advice.
-    </ThemedText>
+    </Footnote>
   );
 }
 
 const styles = StyleSheet.create({
-  credit: { paddingHorizontal: spacing.sm },
   link: { textDecorationLine: 'underline' },
 });

@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Footnote } from '../../../components/Footnote';
 import { IconButton } from '../../../components/IconButton';
 import { RowGroup } from '../../../components/RowGroup';
 import { ScreenLayout } from '../../../components/ScreenLayout';
-import { ThemedText } from '../../../components/ThemedText';
 import type { Product } from '../../../domain/products/product';
 import { scoreProduct } from '../../../domain/products/scoreProduct';
 import { groupFlags } from '../../../domain/scoring/groupFlags';
 import type { Flag } from '../../../domain/scoring/types';
 import type { RootScreenProps } from '../../../navigation/routes';
-import { spacing } from '../../../theme/dimensions';
 import { BreakdownSection } from '../components/BreakdownSection';
 import { BreakdownSummary } from '../components/BreakdownSummary';
 import { FlagSheet } from '../components/FlagSheet';
@@ -68,9 +66,7 @@ function FullBreakdown({ product }: { product: Product }): ReactElement {
       {result.ingredients.length > 0 && (
         <IngredientDisclosure result={result} />
       )}
-      <ThemedText variant="caption" color="mutedText" style={styles.footnote}>
-        {formatFootnote(product)}
-      </ThemedText>
+      <Footnote>{formatFootnote(product)}</Footnote>
       {selectedFlag && (
         <FlagSheet flag={selectedFlag} onClose={() => setSelectedFlag(null)} />
       )}
@@ -87,7 +83,3 @@ export function FullBreakdownScreen({
     </StoredProductGuard>
   );
 }
-
-const styles = StyleSheet.create({
-  footnote: { paddingHorizontal: spacing.sm },
-});

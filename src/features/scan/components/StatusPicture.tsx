@@ -51,7 +51,7 @@ const useStyles = createThemedStyles(colors => ({
   frame: {
     flex: 1,
     minHeight: 104,
-    maxHeight: 480,
+    maxHeight: 600,
     overflow: 'hidden',
     borderRadius: radii.card,
     borderWidth: 1,

@@ -1,11 +1,11 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import sources from '../../../../dictionary/sources.json';
+import { Footnote } from '../../../components/Footnote';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { ThemedText } from '../../../components/ThemedText';
 import {
   OPEN_BEAUTY_FACTS,
   OPEN_DATABASE_LICENSE,
@@ -72,10 +72,10 @@ export function DataCreditsScreen({
     <ScreenLayout title="Data credits" onBack={navigation.goBack}>
       <SectionHeader title="Products" />
       <CreditList credits={productCredits} />
-      <ThemedText variant="caption" color="mutedText" isCentered>
+      <Footnote>
         Recipes change. If the pack differs, trust the pack and edit the
         ingredients.
-      </ThemedText>
+      </Footnote>
       <SectionHeader title="Research behind the scores" />
       <CreditList credits={researchCredits} />
     </ScreenLayout>

@@ -2,6 +2,7 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Microscope from 'lucide-react-native/icons/microscope';
 import type { ReactElement } from 'react';
+import { Footnote } from '../../../components/Footnote';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -11,7 +12,6 @@ import {
 } from '../../../components/scoreAppearance';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { ThemedText } from '../../../components/ThemedText';
 import {
   FLAG_CATEGORIES,
   type FlagCategory,
@@ -48,7 +48,7 @@ const ruleTopics: Topic[] = [
 const categoryTexts: Record<FlagCategory, string> = {
   igf1: 'Milk and whey raise IGF-1, a hormone that drives oil production. Food and drink only.',
   glycemic:
-    'Added sugars and refined starches. A load of 11 to 19 a serving costs 10 points, and 20 or more costs 20. With no load, over 15 g of sugars per 100 g costs 10.',
+    'Added sugars and refined starches. A load of 11 to 19 a serving costs 10 points, and 20 or more costs 20. With no load, over 15\u00a0g of sugars per 100\u00a0g costs 10.',
   comedogenic:
     'Rated 0 to 5 for clogging pores, at 3 points a step. Skincare only.',
   hormonal: 'Hormones and steroids, such as DHEA or hydrocortisone.',
@@ -84,10 +84,10 @@ export function HowScoresWorkScreen({
       <TopicList topics={ruleTopics} />
       <SectionHeader title="What we look for" />
       <TopicList topics={categoryTopics} />
-      <ThemedText variant="caption" color="mutedText" isCentered>
+      <Footnote>
         A score is a guide, not medical advice. If acne hurts, scars or gets you
         down, a doctor or pharmacist can help.
-      </ThemedText>
+      </Footnote>
     </ScreenLayout>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ThemedText } from '../../../components/ThemedText';
-import { spacing } from '../../../theme/dimensions';
+import { spacing } from '../theme/dimensions';
+import { ThemedText } from './ThemedText';
 
 export function Footnote({ children }: { children: ReactNode }): ReactElement {
   return (
