@@ -48,7 +48,7 @@ export function findLongestName(
   return longest;
 }
 
-function findListedEntryByWords(
+export function findListedEntryByWords(
   words: readonly string[],
   vocabulary: Vocabulary,
 ): DictionaryEntry | undefined {

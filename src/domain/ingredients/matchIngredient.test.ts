@@ -206,6 +206,33 @@ describe('skincare triggers', () => {
   ]);
 });
 
+describe('missing commas', () => {
+  testFlaggedRows('food', [
+    ['sugar distilled vinegar', 'sugar'],
+    ['milk soy lecithin', 'milk'],
+    ['sugar whole milk powder', 'sugar', 'milk'],
+    ['milk whey powder', 'whey'],
+  ]);
+
+  testNeutralRows('food', [
+    'sugar snap peas',
+    'hemp milk',
+    'cheese flavor',
+    'cane sugar vinegar',
+    'romano beans',
+  ]);
+
+  test.each(['sugar yeast', 'honey natural flavor'])(
+    'does not recognize "%s", which may be one name or two',
+    row => {
+      expect(matchRow(row, 'food')).toEqual({
+        matches: [],
+        isRecognized: false,
+      });
+    },
+  );
+});
+
 describe('unknown names', () => {
   test.each<[string, ProductCategory]>([
     ['Isopropyl Myristat', 'skincare'],

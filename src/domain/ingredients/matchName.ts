@@ -16,6 +16,7 @@ import {
 } from './matchResult';
 import { splitNameWords } from './nameWords';
 import { findPhraseLength, removePhrases } from './phraseSet';
+import { resolveMissingComma } from './resolveMissingComma';
 
 const CONJUNCTION =
   /\s(?:and ?\/ ?or|and|or|with|in|plus|containing|contains|including|et ?\/ ?ou|et|ou|und|y)\s|&\/or|[&+]/i;
@@ -99,7 +100,7 @@ export function matchName(name: string, vocabulary: Vocabulary): MatchResult {
   const allWords = splitNameWords(name);
   const entry = findEntryByWords(allWords, vocabulary);
   if (entry) {
-    return createResult([entry], name);
+    return resolveMissingComma(name, createResult([entry], name), vocabulary);
   }
   if (INVERTED_NAME.test(name)) {
     return matchName(name.replace(INVERTED_NAME, '$2 $1'), vocabulary);
@@ -122,7 +123,7 @@ export function matchName(name: string, vocabulary: Vocabulary): MatchResult {
   const words = removePhrases(vocabulary.qualifiers, allWords);
   const sequence = findSequenceEntries(words, vocabulary);
   if (sequence.length > 0) {
-    return createResult(sequence, name);
+    return resolveMissingComma(name, createResult(sequence, name), vocabulary);
   }
   const { fallbackPatterns } = vocabulary;
   const fallbackEntry = lookUpPattern(words, fallbackPatterns, vocabulary);
