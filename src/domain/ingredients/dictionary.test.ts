@@ -13,6 +13,7 @@ import {
   SKINCARE_RULES,
   SOURCES,
 } from './dictionaryFiles';
+import type { DictionaryEntry } from './dictionaryTypes';
 import { matchIngredient } from './matchIngredient';
 import { createLookupKey, splitNameWords } from './nameWords';
 import { parseIngredientList } from './parseIngredientList';
@@ -102,6 +103,20 @@ describe.each([
       return error ? [`${entry.key}: ${z.prettifyError(error)}`] : [];
     });
     expect(errors).toEqual([]);
+  });
+
+  test('countsAs names an entry of the same flag category with no countsAs', () => {
+    const { entriesByKey } = getDictionary()[kind];
+    const getCategory = (entry?: DictionaryEntry) =>
+      entry?.flag && FINDINGS[entry.flag.finding]?.category;
+    const invalidEntries = entries.filter(entry => {
+      const target = entry.countsAs && entriesByKey.get(entry.countsAs);
+      return (
+        target &&
+        (target.countsAs || getCategory(target) !== getCategory(entry))
+      );
+    });
+    expect(invalidEntries).toEqual([]);
   });
 
   test('no name is claimed twice', () => {
