@@ -55,6 +55,11 @@ export function balanceBrackets(text: string): string {
   return balanced + ')'.repeat(Math.min(depth, MAX_DEPTH));
 }
 
+/** Replaces each innermost pair of brackets, and its contents, with a space. */
+export function removeBracketedText(text: string): string {
+  return text.replace(/\([^()]*\)/g, ' ');
+}
+
 /** Returns balanced text without a pair of brackets that encloses all of it. */
 export function removeEnclosingBrackets(text: string): string {
   if (!/^\s*\(/.test(text)) {

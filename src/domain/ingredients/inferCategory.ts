@@ -1,4 +1,5 @@
 import type { ProductCategory } from '../scoring/types';
+import { removeBracketedText } from './brackets';
 import { getDictionary, type Vocabulary } from './dictionary';
 import { findListedEntry } from './findEntry';
 import { matchIngredient } from './matchIngredient';
@@ -63,7 +64,6 @@ const SOLID_FOOD_KEYS = [
   'yeast-extract',
 ];
 
-const BRACKETED_TEXT = /\([^()]*\)/g;
 const JUICE = /^[^(]*\b(?:juice|jus|zumo|jugo|saft)\b/i;
 
 /** A listed name counts twice, since broad patterns match on both sides. */
@@ -75,7 +75,7 @@ function calculateMatchScore(
     text => matchIngredient(text, vocabulary).isRecognized,
   );
   const listedRows = recognizedRows.filter(text =>
-    findListedEntry(text.replace(BRACKETED_TEXT, ' '), vocabulary),
+    findListedEntry(removeBracketedText(text), vocabulary),
   );
   return recognizedRows.length + listedRows.length;
 }

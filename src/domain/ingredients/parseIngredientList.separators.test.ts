@@ -142,6 +142,41 @@ describe('line breaks', () => {
       'Urea, Talc\nMica, Silica',
       ['Urea', 'Talc', 'Mica', 'Silica'],
     ],
+    [
+      'splits an unknown name from a known name on the next line',
+      'Water, qzx\nmilk, salt',
+      ['Water', 'qzx', 'milk', 'salt'],
+    ],
+    [
+      'splits a known name from an unknown name on the next line',
+      'Urea, Decyl Oleate\nQzx, Talc',
+      ['Urea', 'Decyl Oleate', 'Qzx', 'Talc'],
+    ],
+    [
+      'joins an unknown word to a known name when a line ends with a comma',
+      'Rye, figs,\nwater, qzx\nmilk, salt',
+      ['Rye', 'figs', 'water', 'qzx milk', 'salt'],
+    ],
+    [
+      'joins an unknown word to a known name when another name is wrapped',
+      'Urea, Decyl\nOleate, Qzx\nAlcohol, Talc',
+      ['Urea', 'Decyl Oleate', 'Qzx Alcohol', 'Talc'],
+    ],
+    [
+      'splits names that only a pattern joins when other breaks separate',
+      'Rye, figs\nsalt, sugar\nvinegar, water',
+      ['Rye', 'figs', 'salt', 'sugar', 'vinegar', 'water'],
+    ],
+    [
+      'joins a plant milk even when other breaks separate',
+      'Rye, figs\nsalt, hemp\nmilk, water',
+      ['Rye', 'figs', 'salt', 'hemp milk', 'water'],
+    ],
+    [
+      'splits before a name whose brackets hold a comma',
+      'Rye, honey\npesto (basil, salt), figs',
+      ['Rye', 'honey', 'pesto (basil, salt)', 'figs'],
+    ],
   ])('%s', (_title, text, expectedRows) => {
     expect(parseIngredientList(text)).toEqual(expectedRows);
   });

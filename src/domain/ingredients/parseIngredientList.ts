@@ -1,5 +1,6 @@
 import { balanceBrackets, removeEnclosingBrackets } from './brackets';
 import { cleanLabelText } from './cleanLabelText';
+import { cleanRow } from './cleanRow';
 import { joinBrokenNames } from './joinBrokenNames';
 import { LEAD_IN, LEAD_IN_PREFILTER } from './labelPhrases';
 import { memoize } from './memoize';
@@ -9,7 +10,6 @@ import { splitItems, splitSentences } from './splitItems';
 import { splitRunOnRow } from './splitRunOnRow';
 import { splitSections } from './splitSections';
 import { STATEMENT_SENTENCE } from './statementPhrases';
-import { cleanRow } from './cleanRow';
 
 /** Array.flatMap is several times slower than this loop without a JIT. */
 function flattenLists(lists: readonly (readonly string[])[]): string[] {
