@@ -50,6 +50,12 @@ class ProductMatch:
         return self.candidate.data_source == DataSource.STARTER
 
     @cached_property
+    def starter_names(self) -> list[list[str]]:
+        """The words of each name of a starter product: "Skimmed milk (skim milk)" has two."""
+        names = self.candidate.name.split("(") if self.is_starter else []
+        return [split_words(name) for name in names]
+
+    @cached_property
     def matched_words(self) -> list[str]:
         return [word for term_match in self.term_matches for word in term_match.words]
 
@@ -58,9 +64,7 @@ class ProductMatch:
         """The query may add the brand, or use a plural or regional spelling: "egg" for "Eggs"."""
         if create_name_key(self.name_words) == self.query_key:
             return True
-        # A starter product gives its other name in brackets: "Skimmed milk (skim milk)".
-        names = self.candidate.name.split("(") if self.is_starter else []
-        if any(create_name_key(split_words(name)) == self.query_key for name in names):
+        if any(create_name_key(words) == self.query_key for words in self.starter_names):
             return True
         name, brand = self.name_words, self.brand_words
         return self.matched_words in (name, brand + name, name + brand) and all(
@@ -82,6 +86,8 @@ def match_product(candidate: Candidate, terms: list[Term], query_key: str) -> Pr
         if match.quality < PREFIX_QUALITY:
             elided_words = find_elided_words(f"{candidate.brand or ''} {candidate.name}")
             match = max(match, match_words(term, elided_words), match_brand(term, brand_words))
+        if is_letter_and_percentage(match.words, candidate.name):
+            match = NO_MATCH
         if term.is_required and not match.quality:
             return None
         term_matches.append(match)
@@ -107,10 +113,19 @@ def match_words(term: Term, words: list[str]) -> TermMatch:
         if (quality := get_word_quality(term, word)) > best_match.quality:
             best_match = TermMatch(quality, (word,), is_correction=quality <= CORRECTION_QUALITY)
     if best_match.quality < EQUIVALENT_QUALITY and (run := find_word_run(term, words)):
-        # A letter and a number often meet by chance: "Grade A 2% milk" is not "a2 milk".
-        is_ambiguous = len(run[0]) == 1 and run[1].isdigit()
-        return TermMatch(AMBIGUOUS_RUN_QUALITY if is_ambiguous else EQUIVALENT_QUALITY, run)
+        quality = AMBIGUOUS_RUN_QUALITY if is_letter_and_number(run) else EQUIVALENT_QUALITY
+        return TermMatch(quality, run)
     return best_match
+
+
+def is_letter_and_number(words: tuple[str, ...]) -> bool:
+    """Such words may spell a name ("A.1."), but often meet by chance ("à 2")."""
+    return len(words) > 1 and len(words[0]) == 1 and words[1].isdigit()
+
+
+def is_letter_and_percentage(words: tuple[str, ...], name: str) -> bool:
+    """True for "a" and "2" in "Grade A 2% milk", which do not spell "a2"."""
+    return is_letter_and_number(words) and f"{words[1]}%" in name.replace(" %", "%")
 
 
 def match_initialism(term: Term, words: list[str]) -> TermMatch:

@@ -7,6 +7,9 @@ from catalogue.search.spelling import get_inflections, get_regional_spellings, g
 from catalogue.search.text import find_filler_indexes
 from catalogue.search.vocabulary import Corrections, split_joined_words
 
+# Inside a query these are whole words: "on" in "cheese on toast" does not start "onion".
+PREPOSITIONS = ("in", "on")
+
 
 @dataclass(frozen=True)
 class Term:
@@ -36,7 +39,9 @@ def create_terms(words: list[str]) -> list[Term]:
     for index, word in enumerate(words):
         spellings = get_regional_spellings(word)
         # Before the last word, "c" in "vitamin c serum" and "2" in "2 milk" are complete.
-        is_complete = index < len(words) - 1 and (len(word) == 1 or word.isdigit())
+        is_complete = index < len(words) - 1 and (
+            len(word) == 1 or word.isdigit() or word in PREPOSITIONS
+        )
         terms.append(
             Term(
                 word=word,

@@ -7,7 +7,7 @@ from itertools import pairwise
 from catalogue.search.candidates import Candidate
 from catalogue.search.matching import ProductMatch, match_product
 from catalogue.search.query import Term
-from catalogue.search.text import create_name_key
+from catalogue.search.text import create_name_key, remove_filler
 
 QUALITY_WEIGHT = 10.0
 COVERAGE_WEIGHT = 4.0
@@ -66,8 +66,14 @@ def is_brand_matched(match: ProductMatch) -> bool:
 
 def calculate_coverage(match: ProductMatch) -> float:
     """Returns the share of the name that the query matched, apart from a repeated brand."""
+    if match.is_starter:
+        names = map(remove_filler, match.starter_names)
+        return max(calculate_matched_share(set(words), match) for words in names)
     name_words = set(match.core_name_words)
-    name_words = name_words.difference(match.brand_words) or name_words
+    return calculate_matched_share(name_words.difference(match.brand_words) or name_words, match)
+
+
+def calculate_matched_share(name_words: set[str], match: ProductMatch) -> float:
     return len(name_words.intersection(match.matched_words)) / len(name_words) if name_words else 0
 
 

@@ -31,6 +31,7 @@ SYNONYMS = (
     ("aubergine", "eggplant"),
     ("barbecue", "bbq"),
     ("beetroot", "beet"),
+    ("burger", "hamburger"),
     ("canned", "tinned"),
     ("coke", "cola"),
     ("coriander", "cilantro"),

@@ -165,3 +165,16 @@ def test_any_name_finds_its_product(name):
     product = create_product(name, barcode="00012345678905")
 
     assert search_products(name).products == [product]
+
+
+@pytest.mark.parametrize("name", ["Grade A 2% milk", "Grade A 2 % milk"])
+def test_letter_does_not_join_a_percentage(name):
+    create_product(name)
+
+    assert search_products("a2 milk").products == []
+
+
+def test_preposition_inside_a_query_is_no_prefix():
+    create_product("Cheese with toasted onion")
+
+    assert search_products("cheese on toast").products == []

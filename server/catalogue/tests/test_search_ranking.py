@@ -129,7 +129,14 @@ def test_separate_initials_precede_a_word_with_the_same_letters():
 
 
 def test_whole_word_precedes_a_letter_and_a_number_that_spell_it():
-    create_product("Grade A 2% milk")
-    create_product("Skimmed A2 milk")
+    create_product("Grade A 2 pint milk")
+    create_product("Fresh skimmed A2 milk")
 
-    assert search_names("a2 milk") == ["Skimmed A2 milk", "Grade A 2% milk"]
+    assert search_names("a2 milk") == ["Fresh skimmed A2 milk", "Grade A 2 pint milk"]
+
+
+def test_second_name_of_a_starter_product_does_not_lower_its_rank():
+    create_product("Sweet potato fries", data_source="starter")
+    create_product("French fries (thick cut chips)", data_source="starter")
+
+    assert search_names("fries")[0] == "French fries (thick cut chips)"
