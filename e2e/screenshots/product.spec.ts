@@ -100,7 +100,7 @@ test('label result', async ({ app, page, takeScreenshot }) => {
   await takeScreenshot('product-delete-logged');
 });
 
-test('two forms of sugar', async ({ app, page, takeScreenshot }) => {
+test('two forms of milk', async ({ app, page, takeScreenshot }) => {
   await app.launch();
   await photographSample(page, 'Food label');
   await app.pressButton('Edit ingredients');

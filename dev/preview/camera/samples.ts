@@ -23,7 +23,7 @@ export const cameraSamples = {
       'INGREDIENTS: Wholegrain oats,',
       'sugar, whole milk powder, cocoa',
       'butter, glucose syrup, almonds,',
-      'sunflower oil, salt.',
+      'skimmed milk, salt.',
     ],
   },
   'Round bottle, left side': {

@@ -13,7 +13,7 @@ export interface DictionaryEntry {
   /** Replaces `flag` in a drink. */
   drinkFlag?: FlagRule;
   benefit?: string;
-  /** Key of the entry with which this one shares a deduction; the larger counts. */
+  /** Key of the entry with which this one shares a single deduction. */
   countsAs?: string;
   /** Keys of the entries assumed when the label lists no sub-ingredients. */
   contains?: string[];

@@ -15,50 +15,13 @@ interface IngredientAnalysis {
   helpful: HelpfulIngredient[];
 }
 
-interface RowFlag {
-  row: AnalyzedIngredient;
-  /** Flags with the same key share one deduction. */
-  deductionKey: string;
-  flag: Flag;
-}
-
-/**
- * Returns one flag per deduction key: the one with the most points, and the
- * earliest of equals. Appending a row can thus never raise a score.
- */
-function selectFlags(rowFlags: readonly RowFlag[]): Map<string, Flag> {
-  const flagsByDeductionKey = new Map<string, Flag>();
-  for (const { deductionKey, flag } of rowFlags) {
-    if (flag.points > (flagsByDeductionKey.get(deductionKey)?.points ?? 0)) {
-      flagsByDeductionKey.set(deductionKey, flag);
-    }
-  }
-  return flagsByDeductionKey;
-}
-
-/** Adds each deducted flag to its row, and its entry to the rows that share it. */
-function assignFlags(rowFlags: readonly RowFlag[]): Flag[] {
-  const flagsByDeductionKey = selectFlags(rowFlags);
-  const deductedFlags: Flag[] = [];
-  for (const { row, deductionKey, flag } of rowFlags) {
-    const deductedFlag = flagsByDeductionKey.get(deductionKey) ?? flag;
-    const { key, ingredient } = deductedFlag;
-    if (deductedFlag === flag) {
-      row.flags.push(flag);
-      deductedFlags.push(flag);
-    } else if (row.matches.every(match => match.key !== key)) {
-      row.matches.push({ key, name: ingredient });
-    }
-  }
-  return deductedFlags;
-}
-
+/** Each dictionary key is reported once, at its earliest position. */
 export function analyzeIngredients({
   category,
   ingredients,
 }: ScoreInput): IngredientAnalysis {
   const vocabulary = getVocabulary(category);
-  const rowFlags: RowFlag[] = [];
+  const flagsByDeductionKey = new Map<string, Flag>();
   const helpful: HelpfulIngredient[] = [];
 
   const rows = ingredients.map((text, index) => {
@@ -69,13 +32,20 @@ export function analyzeIngredients({
       isRecognized,
       matches: [],
       flags: [],
+      repeatedFlag: null,
     };
     matches.forEach(match => {
       const { key, name, benefit, countsAs = key } = match.entry;
       row.matches.push({ key, name });
+      const earlierFlag = flagsByDeductionKey.get(countsAs);
+      if (earlierFlag) {
+        row.repeatedFlag ??= earlierFlag;
+        return;
+      }
       const flag = createIngredientFlag(match, row.position, category);
       if (flag) {
-        rowFlags.push({ row, deductionKey: countsAs, flag });
+        flagsByDeductionKey.set(countsAs, flag);
+        row.flags.push(flag);
       }
       if (benefit && helpful.every(item => item.key !== key)) {
         helpful.push({ key, name, labelName: match.labelName, benefit });
@@ -83,5 +53,5 @@ export function analyzeIngredients({
     });
     return row;
   });
-  return { rows, flags: assignFlags(rowFlags), helpful };
+  return { rows, flags: [...flagsByDeductionKey.values()], helpful };
 }

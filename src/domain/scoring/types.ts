@@ -59,13 +59,12 @@ export interface AnalyzedIngredient {
   /** 1-based. */
   position: number;
   isRecognized: boolean;
-  /**
-   * Dictionary entries of the row and of its sub-ingredients. They are followed
-   * by any entry of another row whose deduction they share.
-   */
+  /** Dictionary entries of the row and of its sub-ingredients. */
   matches: { key: string; name: string }[];
   /** Flags deducted at this row. */
   flags: Flag[];
+  /** An earlier flag that already covers one of `matches`. */
+  repeatedFlag: Flag | null;
 }
 
 export interface ScoreInput {

@@ -2,11 +2,11 @@ import { getRecipeFactors } from './factors';
 
 test('keeps the flag category of an ingredient that shares a deduction', () => {
   expect(
-    getRecipeFactors({ category: 'food', ingredients: ['Sugar', 'Honey'] }),
+    getRecipeFactors({ category: 'food', ingredients: ['Milk', 'Skim milk'] }),
   ).toMatchObject([
-    { key: 'glycemic' },
-    { key: 'ate:sugar', flagCategory: 'glycemic' },
-    { key: 'ate:honey', flagCategory: 'glycemic' },
+    { key: 'igf1' },
+    { key: 'ate:milk', flagCategory: 'igf1' },
+    { key: 'ate:skim-milk', flagCategory: 'igf1' },
   ]);
 });
 

@@ -30,8 +30,6 @@ export function getIngredientStatus(
       ? [name, ...details]
       : details
     ).join(' · ');
-  const isInRow = ({ key }: { key: string }) =>
-    row.matches.some(match => match.key === key);
 
   const [firstFlag] = row.flags;
   if (firstFlag) {
@@ -43,15 +41,16 @@ export function getIngredientStatus(
       tone: getPointsTone(points),
     };
   }
-  const repeatedFlag = result.flags.find(isInRow);
-  if (repeatedFlag) {
-    const text = formatLine(repeatedFlag.ingredient, 'Already counted');
+  if (row.repeatedFlag) {
+    const text = formatLine(row.repeatedFlag.ingredient, 'Already counted');
     return { text, tone: 'neutral' };
   }
   if (!row.isRecognized) {
     return { text: 'unknown – not scored', tone: 'neutral' };
   }
-  const helpful = result.helpful.find(isInRow);
+  const helpful = result.helpful.find(({ key }) =>
+    row.matches.some(match => match.key === key),
+  );
   if (helpful) {
     return { text: formatLine(helpful.name, 'May help'), tone: 'friendly' };
   }

@@ -31,7 +31,7 @@ const ruleTopics: Topic[] = [
   {
     icon: CircleMinus,
     label: 'Every product starts at 100',
-    text: 'Each ingredient with a known link to breakouts takes points away, once. Forms of the same thing, such as different sugars, count once between them.',
+    text: 'Each ingredient with a known link to breakouts takes points away, once.',
   },
   {
     icon: ListOrdered,
