@@ -21,6 +21,7 @@ MIN_TEXT_ASPECT_RATIO = 2
 MIN_CONVINCING_COUNT = 4
 MIN_CONVINCING_KNOWN_SHARE = 0.75
 MIN_CLEAN_CONFIDENCE = 0.95
+MIN_CLEAN_NAME_SHARE = 0.9
 # An inner line that is this much narrower than the widest has probably lost a part.
 MIN_CLEAN_WIDTH_RATIO = 0.6
 # A list is reliable with known words read well enough, or with any words read almost perfectly.
@@ -138,8 +139,9 @@ class LabelReader:
         indices = ingredient_list.line_indices
         confidences = [page_reader.recognitions[index].confidence for index in indices]
         widths = [page_reader.layout.lines[index].width for index in indices]
+        known_name_share = fmean(map(self._vocabulary.is_known_name, ingredient_list.ingredients))
         is_clean = (
-            min(confidences) >= MIN_CLEAN_CONFIDENCE
+            (min(confidences) >= MIN_CLEAN_CONFIDENCE or known_name_share >= MIN_CLEAN_NAME_SHARE)
             and all(width >= MIN_CLEAN_WIDTH_RATIO * max(widths) for width in widths[1:-1])
             and not ingredient_list.is_unfinished
             and not page_reader.layout.has_detached_fragment(indices)

@@ -44,12 +44,14 @@ class Component:
         return self.length > MIN_DIRECTIONAL_ELONGATION * self.thickness
 
 
-def detect_fragments(models: OcrModels, image: Pixels) -> list[list[TextLine]]:
+def detect_fragments(
+    models: OcrModels, image: Pixels, pixel_count: int = COARSE_PIXEL_COUNT
+) -> list[list[TextLine]]:
     """Returns the line fragments grouped by text direction, dominant direction first.
 
-    A direction is known only modulo 180 degrees.
+    A direction is known only modulo 180 degrees. `pixel_count` is the size of the first pass.
     """
-    components = detect_components(models, image, COARSE_PIXEL_COUNT)
+    components = detect_components(models, image, pixel_count)
     components = refine_small_print(models, image, components)
     directional = [component for component in components if component.has_direction]
     compact = [component for component in components if not component.has_direction]
@@ -177,7 +179,7 @@ def fit_centre_curve(
     pixel_counts = np.bincount(columns)
     xs = np.flatnonzero(pixel_counts)
     ys = np.bincount(columns, weights=rows)[xs] / pixel_counts[xs]
-    lower_quartile, upper_quartile = np.percentile(pixel_counts[xs], [25, 75])
+    lower_quartile, upper_quartile = np.sort(pixel_counts[xs])[[len(xs) // 4, 3 * len(xs) // 4]]
     thickness = float(np.clip(pixel_counts[xs], lower_quartile, upper_quartile).mean())
     degree = min(int(len(xs) / (8 * thickness)), 7)
     curve = np.polynomial.Polynomial.fit(xs, ys, degree, w=np.minimum(pixel_counts[xs], thickness))

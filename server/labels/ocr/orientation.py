@@ -3,7 +3,7 @@
 from labels.ocr.geometry import TextLine, rectify_line
 from labels.ocr.inference import OcrModels, Pixels
 
-SAMPLE_COUNT = 8
+SAMPLE_COUNT = 6
 SAMPLE_WIDTH_IN_HEIGHTS = 6
 MIN_CERTAIN_PROBABILITY = 0.75
 
@@ -13,7 +13,7 @@ def list_orientations(
 ) -> list[list[TextLine]]:
     """Returns `fragments` upright, followed by their half turn when the classifier is unsure."""
     samples = sorted(fragments, key=lambda fragment: -fragment.aspect_ratio)[:SAMPLE_COUNT]
-    crops = [rectify_line(image, cut_middle(sample)) for sample in samples]
+    crops = (rectify_line(image, cut_middle(sample)) for sample in samples)
     probability = models.estimate_upright_probability(crops)
     rotated = [fragment.rotate_half_turn() for fragment in fragments]
     orientations = [fragments, rotated] if probability >= 0.5 else [rotated, fragments]

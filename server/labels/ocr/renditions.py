@@ -3,13 +3,14 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 
-from labels.ocr.detection import detect_fragments
+from labels.ocr.detection import MAX_FINE_PIXEL_COUNT, detect_fragments
 from labels.ocr.flattening import flatten_text, measure_slope_range
 from labels.ocr.geometry import TextLine
 from labels.ocr.inference import OcrModels, Pixels
 from labels.ocr.orientation import list_orientations
 
 MAX_STRAIGHT_SLOPE_RANGE = 0.2
+MAX_SPARSE_FRAGMENT_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -19,8 +20,19 @@ class Rendition:
 
 
 def generate_renditions(models: OcrModels, image: Pixels) -> Iterator[Rendition]:
-    """Yields the photo as it is and flattened, then its perpendicular text. Detection is lazy."""
+    """Detection is lazy, so a rendition costs nothing until it is requested."""
     directions = detect_fragments(models, image)
+    yield from generate_for_directions(models, image, directions)
+    # The text of a distant label is too small for the coarse pass, which then finds almost none.
+    if all(len(fragments) <= MAX_SPARSE_FRAGMENT_COUNT for fragments in directions):
+        directions = detect_fragments(models, image, MAX_FINE_PIXEL_COUNT)
+        yield from generate_for_directions(models, image, directions)
+
+
+def generate_for_directions(
+    models: OcrModels, image: Pixels, directions: list[list[TextLine]]
+) -> Iterator[Rendition]:
+    """Yields the dominant direction as it is and flattened, then the perpendicular one."""
     if not directions:
         return
     originals = create_upright_renditions(models, image, directions[0])

@@ -34,6 +34,7 @@ def extract_ingredients(vocabulary):
         "Ingredients / Ingrédients /\nSložení / Ainesosat: ",
         "",
         "Northfield Labs, 12 Mill Lane\n",
+        "Salt 0.6 g\n",
     ],
 )
 def test_starts_list_after_heading_or_at_first_name(extract_ingredients, heading):

@@ -28,6 +28,7 @@ def read_photo(photo):
         {"blur_radius": 2},
         {"brightness": 0.25, "noise": 2},
         {"backdrop_ratio": 1.5},
+        {"backdrop_ratio": 3, "rotation_degrees": 90, "max_side_length": 3000},
     ],
     ids=str,
 )

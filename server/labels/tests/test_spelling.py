@@ -28,6 +28,11 @@ def test_corrects_known_two_letter_word_only_outside_its_names(text, expected):
     assert correct_spelling(text, vocabulary, evidence) == expected
 
 
+def test_keeps_known_word_that_shares_its_key_with_another():
+    vocabulary = Vocabulary(["olio di cocco"], ["dl-panthenol"])
+    assert correct_spelling("olio di cocco", vocabulary, Evidence()) == "olio di cocco"
+
+
 def test_keeps_clearly_read_word_that_is_one_letter_from_a_known_word(vocabulary):
     evidence = create_evidence("Sulfite")
     assert correct_spelling("Sodium Sulfite", vocabulary, evidence) == "Sodium Sulfite"

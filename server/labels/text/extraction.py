@@ -117,7 +117,8 @@ class ListExtractor:
             is_heading = starts_with_unknown_heading(first_item, self._vocabulary)
             ends_sentence = text[start + len(first_item) :].startswith((".\n", ".\f", "\f"))
             is_known = self._vocabulary.calculate_known_share(rest) >= MIN_KNOWN_SHARE
-            if is_known and not (is_heading or ends_sentence or count_prose_words(rest)):
+            is_other_text = count_prose_words(rest) or NUTRIENT_AMOUNT_PATTERN.search(rest)
+            if is_known and not (is_heading or ends_sentence or is_other_text):
                 return start
         return None
 

@@ -66,8 +66,9 @@ def correct_spelling(text: str, vocabulary: Vocabulary, evidence: Evidence) -> s
         if len(key) < MIN_CORRECTABLE_LENGTH or sum(map(str.isdigit, word.group())) > len(key) // 6:
             continue
         correction = correct_word(keys[index - 1 : index + 2], vocabulary, evidence)
-        spelling = " ".join(vocabulary.words[part] for part in correction)
-        if correction and spelling != word.group().lower():
+        is_correct = correction == [key] and word.group().lower() in vocabulary.spellings
+        if correction and not is_correct:
+            spelling = " ".join(vocabulary.words[part] for part in correction)
             keys[index] = correction[0]
             text = text[: word.start()] + respell_word(word.group(), spelling) + text[word.end() :]
     return text

@@ -53,7 +53,7 @@ class NameIndex:
 
 
 class Vocabulary:
-    """Every index is keyed by `create_key`."""
+    """Every index but `spellings` is keyed by `create_key`."""
 
     def __init__(
         self, food_names: list[str], skincare_names: list[str], other_words: Sequence[str] = ()
@@ -63,10 +63,13 @@ class Vocabulary:
         self.word_pairs = self.food.word_pairs | self.skincare.word_pairs
         plurals = map(pluralize_word, WORD_PATTERN.findall(" ".join(food_names)))
         self.words: dict[str, str] = {}
+        # Two words can share a key, as "di" and "dl" do.
+        self.spellings: set[str] = set()
         for word in WORD_PATTERN.findall(
             " ".join([*skincare_names, *food_names, *other_words, *plurals])
         ):
             self.words.setdefault(create_key(word), word.lower())
+            self.spellings.add(word.lower())
 
     def is_known_name(self, text: str) -> bool:
         """Returns whether `text`, or one of the synonyms between its slashes, is a name."""
