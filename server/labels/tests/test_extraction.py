@@ -119,6 +119,7 @@ def test_continues_unfinished_list_in_next_column(extract_ingredients):
     [
         "May contain peanuts,\nalmonds, sesame, milk, eggs, soy, wheat.",
         "Meycortain peanuts, almonds, sesame, milk, eggs, soy, wheat.",
+        "Fiee from: parabens, mineral oil, lanolin, alcohol, talc, parfum",
         "Free from: parabens, mineral oil, lanolin, alcohol, talc, parfum",
         "Nutrition per 100 g\nSugar 21 g\nSalt 0.6 g\nWater 3 g",
         "For allergens, see ingredients in bold.",

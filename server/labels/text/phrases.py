@@ -12,6 +12,8 @@ STATEMENTS = (
     r"allerg(?:y|en|ie)|for allerg|any allerg|traces? (?:of|de|d'|event)|free (?:[ft]rom|of)",
     r"peut contenir|contient\b|puede contener|contiene\b|pode conter|contem\b|puo contenere",
     r"kann spuren|kann .{0,40} enthalten|enthalt\b|kan (?:sporen|.{0,40} bevatten)|bevat\b",
+    # A line that starts with a misread "Free from:".
+    r"(?<![^\n\f])(?!made)[a-z]{0,4} [ft]rom :",
     r"does not contain|(?:formulated|made) without|no artificial",
     r"(?:facility|factory|equipment) (?:that|which)",
 )
