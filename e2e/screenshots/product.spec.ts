@@ -104,6 +104,9 @@ test('two forms of milk', async ({ app, page, takeScreenshot }) => {
   await app.launch();
   await photographSample(page, 'Food label');
   await app.pressButton('Edit ingredients');
+  await app.pressButton('Add ingredient');
+  await getField(page, 'Ingredient').fill('Skimmed milk');
+  await app.pressButton('Add');
   await page.getByText('Already counted').scrollIntoViewIfNeeded();
   await takeScreenshot('product-edit-already-counted');
 });

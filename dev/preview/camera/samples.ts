@@ -23,7 +23,7 @@ export const cameraSamples = {
       'INGREDIENTS: Wholegrain oats,',
       'sugar, whole milk powder, cocoa',
       'butter, glucose syrup, almonds,',
-      'skimmed milk, salt.',
+      'sunflower oil, salt.',
     ],
   },
   'Round bottle, left side': {
