@@ -2,7 +2,11 @@ import { type ReactElement, useEffect, useImperativeHandle } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Camera, CameraPreviewProps } from '../../src/platform/camera';
+import type {
+  Camera,
+  CameraPreviewProps,
+  Point,
+} from '../../src/platform/camera';
 import type { Photo, PhotoLibrary } from '../../src/platform/photo';
 import type { DeviceConditionsStore } from './deviceConditions';
 
@@ -17,7 +21,7 @@ export interface FakeCamera extends Camera {
   scene: StoreApi<CameraScene | null>;
   /** The props of the running preview, or null while the camera is stopped. */
   session: CameraPreviewProps | null;
-  focusPoint: { x: number; y: number } | null;
+  focusPoint: Point | null;
 }
 
 /** The photo library returns a photo of the camera's scene. */

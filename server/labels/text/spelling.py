@@ -164,17 +164,15 @@ def find_nearest_word(keys: list[str], vocabulary: Vocabulary, evidence: Evidenc
         if word != key
     )
     scores = {}
-    for distance, _, word in candidates[:MAX_CANDIDATE_COUNT]:
+    for distance, is_out_of_context, word in candidates[:MAX_CANDIDATE_COUNT]:
         if frames is None:
             log_ratio = -UNOBSERVED_EDIT_COST * distance
         else:
             log_ratio = calculate_log_likelihood(frames, word) - calculate_log_likelihood(
                 frames, key
             )
-        fits_context = vocabulary.fits_context(previous_key, word, next_key)
-        scores[word] = (
-            log_ratio + min(len(word), MAX_KNOWN_WORD_BONUS) + CONTEXT_BONUS * fits_context
-        )
+        context_bonus = 0 if is_out_of_context else CONTEXT_BONUS
+        scores[word] = log_ratio + min(len(word), MAX_KNOWN_WORD_BONUS) + context_bonus
     best_score = max(scores.values(), default=0)
     nearest = [word for word, score in scores.items() if score > best_score - MIN_SCORE_MARGIN]
     return nearest if best_score > 0 and len(nearest) == 1 else []

@@ -57,7 +57,7 @@ def remove_clauses(text: str) -> str:
 def restore_faint_commas(text: str, vocabulary: Vocabulary, evidence: Evidence) -> str:
     """Inserts each comma that was nearly read between known words that share no name."""
 
-    def restore(gap: re.Match[str]) -> str:
+    def insert_comma(gap: re.Match[str]) -> str:
         left, space, right = gap.groups()
         keys = (create_key(left), create_key(right))
         has_comma = (
@@ -67,7 +67,7 @@ def restore_faint_commas(text: str, vocabulary: Vocabulary, evidence: Evidence) 
         )
         return f"{left},{space}" if has_comma else gap.group()
 
-    return WORD_GAP_PATTERN.sub(restore, text)
+    return WORD_GAP_PATTERN.sub(insert_comma, text)
 
 
 def split_at_separators(text: str) -> list[str]:
